@@ -1,0 +1,40 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { Day, Instant, Time } from './model';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+
+/** An instant together with what the wall clock reads at it. */
+export interface Moment {
+  at: Instant;
+  day: Day;
+  time: Time;
+}
+
+export function momentOf(at: Instant): Moment {
+  return { at, day: dayOf(at), time: lightFormat(at, 'HH:mm') };
+}
+
+export function dayOf(date: Instant | Date): Day {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** A time that a clock change skips falls after the gap; one that it doubles, on the first pass. */
+export function instantOf(day: Day, time: Time): Instant {
+  return new Date(`${day}T${time}:00`).getTime();
+}
+
+/** The day as a local date. It stands at noon, which no clock change touches. */
+export function dateOf(day: Day): Date {
+  return new Date(instantOf(day, '12:00'));
+}
+
+export function plusDays(day: Day, count: number): Day {
+  return dayOf(addDays(dateOf(day), count));
+}
+
+export function laterOf(a: Day, b: Day): Day {
+  return a > b ? a : b;
+}

@@ -1,0 +1,62 @@
+import { dateOf, plusDays } from './calendar';
+import type { Day, Locale, Time } from './model';
+import { strings } from './strings';
+
+const DATE_STYLES = {
+  date: { weekday: 'short', day: 'numeric', month: 'short' },
+  dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  month: { month: 'short' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  weekdayLetter: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Building a formatter costs as much as using one a hundred times. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+export function formatDay(day: Day, style: DateStyle, tag: string): string {
+  const key = `${tag} ${style}`;
+  // In UTC, because a kept formatter would hold on to the zone that the phone has since left.
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+  formatters.set(key, formatter);
+  return formatter.format(new Date(`${day}T12:00:00Z`));
+}
+
+export function formatTime(time: Time, locale: Locale): string {
+  if (locale.hour24) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? strings.dates.am : strings.dates.pm}`;
+}
+
+export function dayLabel(day: Day, today: Day, locale: Locale): string {
+  if (day === today) return strings.dates.today;
+  if (day > today && day === plusDays(today, 1)) return strings.dates.tomorrow;
+  return formatDay(
+    day,
+    day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'dateWithYear',
+    locale.tag,
+  );
+}
+
+export function dueLabel(day: Day, time: Time | null, today: Day, locale: Locale): string {
+  const label = dayLabel(day, today, locale);
+  return time ? `${label} ${formatTime(time, locale)}` : label;
+}
+
+const A_SUNDAY: Day = '2023-01-01';
+
+export function weekdayName(weekday: number, style: DateStyle, locale: Locale): string {
+  return formatDay(plusDays(A_SUNDAY, weekday), style, locale.tag);
+}
+
+export function weekdaysInOrder(locale: Locale): number[] {
+  return [0, 1, 2, 3, 4, 5, 6].map((offset) => (locale.firstWeekday + offset) % 7);
+}
+
+export function dayOfMonth(day: Day): number {
+  return dateOf(day).getDate();
+}

@@ -1,0 +1,15 @@
+import * as v from 'valibot';
+
+/** The value that the text holds, or null where it is missing, malformed or of another shape. */
+export function parseJson<Schema extends v.GenericSchema>(
+  schema: Schema,
+  json: string | null | undefined,
+): v.InferOutput<Schema> | null {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema as v.GenericSchema), json);
+  return result.success ? result.output : null;
+}
+
+/** JSON without the nulls, which the schemas put back. */
+export function compactJson(value: unknown): string {
+  return JSON.stringify(value, (_key, field: unknown) => field ?? undefined);
+}

@@ -1,0 +1,50 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+import { LIMITS } from './model';
+import { strings } from './strings';
+
+const BREAKS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
+/** Joiners and the two direction marks are not here: emoji and several scripts need them. */
+const CONTROLS = /[\p{Cc}\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
+const BLANK = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+/** No real grapheme is this long, but stacked accents can make one of any length. */
+const LONGEST_GRAPHEME = 32;
+
+/** One line as it was typed: trimmed, less control characters. */
+export function cleanText(text: string): string {
+  const cleaned = text.replace(BREAKS, ' ').replace(CONTROLS, '').trim();
+  return BLANK.test(cleaned) ? '' : cleaned;
+}
+
+export function firstGraphemes(text: string, count: number): string[] {
+  const graphemes: string[] = [];
+  for (const { segment } of graphemeSegments(text)) {
+    if (graphemes.length === count) break;
+    graphemes.push(segment);
+  }
+  return graphemes;
+}
+
+function isLongerThan(text: string, limit: number): boolean {
+  if (text.length <= limit) return false;
+  return text.length > limit * LONGEST_GRAPHEME || firstGraphemes(text, limit + 1).length > limit;
+}
+
+/** Cuts between graphemes to at most `units` UTF-16 units, the ellipsis included. */
+export function shorten(text: string, units: number): string {
+  if (text.length <= units) return text;
+  return `${firstGraphemes(text.slice(0, units), units).slice(0, -1).join('')}…`;
+}
+
+const FIELD_LIMITS = {
+  name: LIMITS.nameLength,
+  listTitle: LIMITS.listTitleLength,
+  taskTitle: LIMITS.taskTitleLength,
+} as const;
+
+/** What is wrong with the text for this field, in words for the user, or null. */
+export function textProblem(field: keyof typeof FIELD_LIMITS, typed: string): string | null {
+  const text = cleanText(typed);
+  if (text === '') return strings.problems.empty[field];
+  const limit = FIELD_LIMITS[field];
+  return isLongerThan(text, limit) ? strings.problems.tooLong(limit) : null;
+}

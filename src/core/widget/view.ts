@@ -1,0 +1,108 @@
+import { momentOf } from '../calendar';
+import type { Chore, Day, Instant } from '../model';
+import { countOpen, listOrder } from '../order';
+import { asOf, withDone } from '../repeats';
+import { rowView, type RowView } from '../row-view';
+import { strings } from '../strings';
+import { rowsThatFit, widgetMetrics, type WidgetMetrics, type WidgetSize } from './layout';
+import type { Snapshot } from './snapshot';
+import { tapsAfter, type Tap } from './taps';
+
+/** Everything that a widget shows. The renderers add nothing but shapes. */
+export interface WidgetView {
+  title: string;
+  /** Null where there is no list to count. */
+  openCount: number | null;
+  /** The heading's name for screen readers. */
+  label: string;
+  /** "All done.", or the prompt to open the app. It takes the place of one row, above the rest. */
+  message: string | null;
+  rows: RowView[];
+  /** "+3 more". */
+  more: string | null;
+  /** 0 to 100. */
+  opacity: number;
+  metrics: WidgetMetrics;
+}
+
+/** Where the widget's "+" leads. */
+export const ADD_PATH = '/?add=1';
+
+/** A widget has no room for an icon, and red alone would not reach everyone. */
+export function dueText({ due, overdue }: RowView): string {
+  return overdue ? `${strings.widget.overdueMark} ${due}` : (due ?? '');
+}
+
+/** A phone's widget has buttons but no checkboxes, so the state goes in the name. */
+export function spokenState({ label, done }: RowView): string {
+  return `${label}, ${done ? strings.widget.done : strings.widget.notDone}`;
+}
+
+/** The snapshot's chores on a day, after the taps that the app has not yet seen. */
+export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Chore[] {
+  const chores = new Map(snapshot.items.map((item) => [item.id, item]));
+  for (const tap of tapsAfter(taps, snapshot.acknowledged)) {
+    const chore = chores.get(tap.taskId);
+    if (chore) chores.set(tap.taskId, withDone(chore, tap) ?? chore);
+  }
+  return [...chores.values()].map((chore) => asOf(chore, day)).sort(listOrder(snapshot.sortMode));
+}
+
+function restOpenOn({ rest }: Snapshot, today: Day): number {
+  const back = Object.entries(rest.back).filter(([day]) => day <= today);
+  return back.reduce((sum, [, count]) => sum + count, rest.open);
+}
+
+/** A widget with no list to show, which says why. */
+export function messageView(message: string, size: WidgetSize): WidgetView {
+  const { appName: title } = strings;
+  const metrics = widgetMetrics('M', size);
+  return {
+    title,
+    label: title,
+    openCount: null,
+    message,
+    rows: [],
+    more: null,
+    opacity: 100,
+    metrics,
+  };
+}
+
+export function widgetView(
+  snapshot: Snapshot | null,
+  taps: readonly Tap[],
+  at: Instant,
+  size: WidgetSize,
+): WidgetView {
+  if (!snapshot) return messageView(strings.widget.openApp, size);
+
+  const metrics = widgetMetrics(snapshot.textSize, size);
+  const now = momentOf(at);
+  const chores = choresOn(snapshot, taps, now.day);
+  const heldOpen = countOpen(chores);
+  const openCount = heldOpen + restOpenOn(snapshot, now.day);
+  const total = snapshot.hideCompleted
+    ? openCount
+    : chores.length + snapshot.rest.open + snapshot.rest.done;
+  // Done rows come after every open one, so they cannot follow where open ones are missing.
+  const available = snapshot.hideCompleted || heldOpen < openCount ? heldOpen : chores.length;
+
+  let message: string | null = null;
+  if (openCount === 0) message = strings.widget.allDone;
+  else if (heldOpen === 0) message = strings.widget.openForMore;
+  const messageRows = message ? 1 : 0;
+  const room = rowsThatFit(total + messageRows, metrics, size) - messageRows;
+  const rows = chores.slice(0, Math.max(0, Math.min(available, room)));
+
+  return {
+    title: snapshot.listTitle,
+    openCount,
+    label: strings.widget.heading(snapshot.listTitle, openCount),
+    message,
+    rows: rows.map((chore) => rowView(chore, snapshot, now, snapshot.locale)),
+    more: total > rows.length ? strings.more(total - rows.length) : null,
+    opacity: snapshot.opacity,
+    metrics,
+  };
+}
