@@ -1,0 +1,182 @@
+import { momentOf, type Moment } from '../core/calendar';
+import type { Command, Decision } from '../core/commands/command';
+import { decide } from '../core/commands/decide';
+import { causeOf } from '../core/errors';
+import { listsOldestFirst, type Household, type Write } from '../core/household';
+import type { ChoreList, Locale, Settings, Task } from '../core/model';
+import type { Snapshot } from '../core/widget/snapshot';
+import { takeSnapshot } from '../core/widget/take-snapshot';
+import { parseQueue, tapsAfter } from '../core/widget/taps';
+import { OrderedList } from './ordered-list';
+import type { Ports } from './ports';
+import { affectsReminders, reconcileReminders } from './reminder-output';
+import { SerialLoop } from './serial-loop';
+import { openStorage, type Storage } from './storage/storage';
+
+/** What screens draw from. It is replaced on every change; a part that is unchanged is kept. */
+export interface EngineState {
+  readonly settings: Settings;
+  /** Oldest first. */
+  readonly lists: readonly ChoreList[];
+  /** The active list as it stands today, in order. */
+  readonly rows: readonly Task[];
+  readonly now: Moment;
+  readonly locale: Locale;
+  /** Why the last save failed, for as long as it is being retried. */
+  readonly saveFailure: string | null;
+  readonly reminderFailure: string | null;
+}
+
+/** Resolves to the cause of the failure, or to null. */
+async function failureOf(work: () => Promise<void>): Promise<string | null> {
+  try {
+    await work();
+    return null;
+  } catch (error) {
+    return causeOf(error);
+  }
+}
+
+/** The one write path. Screens, widget taps and notification actions all come through `dispatch`. */
+export class Engine {
+  /** Changed in place. To follow it, subscribe. */
+  readonly household: Household;
+  private readonly storage: Storage;
+  private readonly ports: Ports;
+  private readonly list = new OrderedList();
+  private readonly loop = new SerialLoop(() => this.pass());
+  private readonly listeners = new Set<() => void>();
+  private remindersAreStale = true;
+  private current: EngineState;
+
+  /** Resolves with the widget's waiting taps applied. Saving them follows: see `settled`. */
+  static async open(ports: Ports): Promise<Engine> {
+    const engine = new Engine(await openStorage(ports.database, ports.now()), ports);
+    await failureOf(() => engine.drainTaps());
+    void engine.loop.run();
+    return engine;
+  }
+
+  private constructor(storage: Storage, ports: Ports) {
+    const { household } = storage;
+    const now = momentOf(ports.now());
+    this.household = household;
+    this.storage = storage;
+    this.ports = ports;
+    this.current = {
+      settings: household.settings,
+      lists: listsOldestFirst(household),
+      rows: this.list.update(household, now.day, []),
+      now,
+      locale: ports.locale(),
+      saveFailure: null,
+      reminderFailure: null,
+    };
+  }
+
+  get state(): EngineState {
+    return this.current;
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Takes effect at once. The save, the widget and the reminders follow: see `settled`. */
+  readonly dispatch = (command: Command): Decision => {
+    const decision = this.apply(command);
+    if (decision.writes.length > 0) void this.loop.run();
+    return decision;
+  };
+
+  /** Lets labels and repeats follow the clock. */
+  readonly moveClock = (): void => this.show([]);
+
+  /** For a foreground, a wake, a widget tap, or a change of permission, zone or locale. */
+  refresh(): Promise<void> {
+    const locale = this.ports.locale();
+    if (JSON.stringify(locale) !== JSON.stringify(this.current.locale)) this.update({ locale });
+    this.remindersAreStale = true;
+    this.show([]);
+    return this.loop.run();
+  }
+
+  /** Resolves when the loop has had its turn. Whether the save held is in `state.saveFailure`. */
+  settled(): Promise<void> {
+    return this.loop.idle();
+  }
+
+  snapshotOf({ rows, now, locale }: EngineState): Snapshot | null {
+    return takeSnapshot(this.household, rows, now, locale);
+  }
+
+  async close(): Promise<void> {
+    await this.loop.stop();
+    await this.storage.close();
+  }
+
+  private apply(command: Command): Decision {
+    const { household, ports } = this;
+    const { at: now, day: today } = momentOf(ports.now());
+    const decision = decide(command, { household, now, today, newId: ports.newId });
+    const { writes } = decision;
+    if (writes.length > 0) {
+      this.remindersAreStale ||= writes.some((write) => affectsReminders(write, household));
+      this.storage.write(writes);
+      this.show(writes);
+    }
+    return decision;
+  }
+
+  private show(writes: readonly Write[]): void {
+    const { household, current } = this;
+    const now = momentOf(this.ports.now());
+    const isNewDay = now.day !== current.now.day;
+    const listsChanged = writes.some((write) => write.table === 'lists');
+    this.update({
+      settings: household.settings,
+      lists: listsChanged ? listsOldestFirst(household) : current.lists,
+      rows: this.list.update(household, now.day, writes),
+      now,
+    });
+    if (isNewDay) {
+      this.remindersAreStale = true;
+      void this.loop.run();
+    }
+  }
+
+  private update(changed: Partial<EngineState>): void {
+    this.current = { ...this.current, ...changed };
+    for (const listener of this.listeners) listener();
+  }
+
+  private async drainTaps(): Promise<void> {
+    const queue = parseQueue(await this.ports.widget.readQueue());
+    const { appliedTaps } = this.household;
+    for (const tap of tapsAfter(queue, appliedTaps[appliedTaps.length - 1])) {
+      this.apply({ type: 'widgetTap', tap });
+    }
+  }
+
+  private async reconcile(): Promise<string | null> {
+    if (!this.remindersAreStale) return null;
+    this.remindersAreStale = false;
+    const failure = await failureOf(() => reconcileReminders(this.household, this.ports));
+    if (failure !== null) this.remindersAreStale = true;
+    return failure;
+  }
+
+  private async pass(): Promise<boolean> {
+    const drainFailure = await failureOf(() => this.drainTaps());
+    const saveFailure = await failureOf(() => this.storage.save());
+    if (saveFailure !== this.current.saveFailure) this.update({ saveFailure });
+    // A snapshot acknowledges taps, so none goes out until they are on disk.
+    const widgetFailure =
+      saveFailure ??
+      (await failureOf(() => this.ports.widget.publish(this.snapshotOf(this.current))));
+    const reminderFailure = await this.reconcile();
+    if (reminderFailure !== this.current.reminderFailure) this.update({ reminderFailure });
+    return (drainFailure ?? widgetFailure ?? reminderFailure) === null;
+  }
+}

@@ -1,0 +1,47 @@
+import type { Instant, Locale } from '../core/model';
+import type { HeldReminder } from '../core/reminders/reconcile';
+import type { Reminder } from '../core/reminders/reminder';
+import type { Snapshot } from '../core/widget/snapshot';
+
+export type SqlValue = string | number | null;
+export type SqlRow = Record<string, SqlValue>;
+
+export interface Connection {
+  query(sql: string, params?: SqlValue[]): Promise<SqlRow[]>;
+  close(): Promise<void>;
+}
+
+/** A note that can be written without waiting, for a platform that may not wait for a save. */
+export interface Journal {
+  read(): string | null;
+  write(text: string | null): void;
+}
+
+export interface DatabasePort {
+  open(): Promise<Connection>;
+  /** Keeps the present file under another name, so that the next `open` starts empty. */
+  setAside(): Promise<void>;
+  journal?: Journal;
+}
+
+export interface WidgetPort {
+  /** The tap queue as the widget stored it. */
+  readQueue(): Promise<string | null>;
+  publish(snapshot: Snapshot | null): Promise<void>;
+}
+
+export interface RemindersPort {
+  held(): Promise<HeldReminder[]>;
+  schedule(reminder: Reminder): Promise<void>;
+  /** Removes it whether it is pending or shown. */
+  cancel(id: string): Promise<void>;
+}
+
+export interface Ports {
+  database: DatabasePort;
+  widget: WidgetPort;
+  reminders: RemindersPort;
+  now(): Instant;
+  newId(): string;
+  locale(): Locale;
+}

@@ -1,0 +1,79 @@
+import { createStore } from 'tinybase/store';
+import { HOUR } from '../../core/calendar';
+import { WritableHousehold, type Household, type Write } from '../../core/household';
+import type { Instant } from '../../core/model';
+import { RECAP_SPAN } from '../../core/recap';
+import type { Connection, DatabasePort, Journal } from '../ports';
+import { journalText, journalWrites, type UnsavedRow } from './journal';
+import { prepareDatabase } from './migrations';
+import { OpenError } from './open-error';
+import { createPersister } from './persister';
+import { decode, encode, rowIdOf, TABLES } from './rows';
+
+export interface Storage {
+  readonly household: Household;
+  /** Changes the household at once. The rows count as unsaved until a save has committed them. */
+  write(writes: readonly Write[]): void;
+  save(): Promise<void>;
+  close(): Promise<void>;
+}
+
+async function load(db: Connection, journal: Journal | undefined, now: Instant): Promise<Storage> {
+  await prepareDatabase(db);
+  const store = createStore();
+  const persister = createPersister(store, db, now - RECAP_SPAN - 24 * HOUR);
+  await persister.load();
+
+  const household = new WritableHousehold();
+  for (const table of TABLES) {
+    for (const id of store.getRowIds(table)) {
+      household.apply(decode(table, id, store.getCell(table, id, 'json')));
+    }
+  }
+  const { settings, lists, tasks } = household;
+  if (settings.onboarded ? !lists.has(settings.activeListId) : lists.size + tasks.size > 0) {
+    throw new OpenError('damaged', 'The settings and the lists do not belong together.');
+  }
+
+  const unsaved = new Map<string, UnsavedRow>();
+  const noteUnsaved = (): void => journal?.write(journalText([...unsaved.values()]));
+
+  const storage: Storage = {
+    household,
+    write(writes) {
+      store.transaction(() => {
+        for (const write of writes) {
+          const [table, id, row] = [write.table, rowIdOf(write), encode(write)];
+          if (row) store.setRow(table, id, row);
+          else store.delRow(table, id);
+          household.apply(write);
+          // Not from the store's own log, which misses the deletion of an event that is not loaded.
+          unsaved.set(`${table}/${id}`, { table, id, row });
+        }
+      });
+      noteUnsaved();
+    },
+    async save() {
+      if (unsaved.size === 0) return;
+      const saving = [...unsaved];
+      await persister.save(saving.map(([, row]) => row));
+      for (const [key, row] of saving) if (unsaved.get(key) === row) unsaved.delete(key);
+      noteUnsaved();
+    },
+    close: () => db.close(),
+  };
+  storage.write(journalWrites(journal?.read() ?? null));
+  return storage;
+}
+
+/** Hands out the whole household or throws an `OpenError`, and never an empty stand-in. */
+export async function openStorage(database: DatabasePort, now: Instant): Promise<Storage> {
+  let db: Connection | undefined;
+  try {
+    db = await database.open();
+    return await load(db, database.journal, now);
+  } catch (error) {
+    await db?.close().catch(() => undefined);
+    throw OpenError.from(error);
+  }
+}
