@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F1F4F4" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0C1111" media="(prefers-color-scheme: dark)" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: light-dark(#f1f4f4, #0c1111);
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#0a6e6c, #63d2ca);
+        outline-offset: -2px;
+      }
+      :is([aria-checked='true'], [aria-current='true'], button):focus-visible {
+        box-shadow: inset 0 0 0 4px light-dark(#fff, #1a2222);
+      }
+      [data-testid='task-row'] {
+        touch-action: pan-y;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,1 @@
+export { RecapScreen as default } from '../ui/recap/recap-screen';

@@ -1,0 +1,1 @@
+export { WidgetScreen as default } from '../ui/widget/widget-screen';

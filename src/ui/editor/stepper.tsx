@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { strings } from '../../core/strings';
+import { IconButton } from '../parts/button';
+import { Line } from '../parts/section';
+import { Problem } from '../parts/type';
+import { useTextScale } from '../theme/text-scale';
+import { TARGET, themed, TYPE } from '../theme/theme';
+
+const useStyles = themed((palette) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 10,
+    backgroundColor: palette.ground,
+  },
+  number: {
+    ...TYPE.strong,
+    minHeight: TARGET,
+    padding: 0,
+    textAlign: 'center',
+    color: palette.ink,
+  },
+}));
+
+interface StepperProps {
+  label: string;
+  value: number;
+  max: number;
+  /** Gets NaN for as long as what is typed is not a whole number in range. */
+  onChange(value: number): void;
+}
+
+/** A whole number from 1 to `max`, stepped or typed. */
+export function Stepper({ label, value, max, onChange }: StepperProps): ReactNode {
+  const styles = useStyles();
+  const [typed, setTyped] = useState('');
+  const isValid = !Number.isNaN(value);
+  const type = (text: string): void => {
+    const number = /^\s*\d+\s*$/.test(text.normalize('NFKC')) ? Number(text.normalize('NFKC')) : 0;
+    setTyped(text);
+    onChange(number >= 1 && number <= max ? number : NaN);
+  };
+  return (
+    <>
+      <Line label={label}>
+        <View style={styles.stepper}>
+          <IconButton
+            icon="minus"
+            label={strings.editor.decrease(label)}
+            disabled={!(value > 1)}
+            onPress={() => onChange(value - 1)}
+          />
+          <TextInput
+            aria-label={label}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={isValid ? String(value) : typed}
+            onChangeText={type}
+            style={[styles.number, { width: TARGET * useTextScale() }]}
+          />
+          <IconButton
+            icon="plus"
+            label={strings.editor.increase(label)}
+            disabled={value >= max}
+            onPress={() => onChange(isValid ? value + 1 : 1)}
+          />
+        </View>
+      </Line>
+      <Problem text={isValid ? null : strings.problems.outOfRange(max)} />
+    </>
+  );
+}

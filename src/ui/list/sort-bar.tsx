@@ -1,0 +1,60 @@
+import { memo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SORT_MODES } from '../../core/model';
+import { countOpen } from '../../core/order';
+import { strings } from '../../core/strings';
+import { Touch } from '../../widget/preview/touch';
+import { Icon } from '../parts/icon';
+import { usePopupMenu } from '../parts/popup-menu';
+import { Type } from '../parts/type';
+import { useEngine, useEngineState } from '../shell/context';
+import { GUTTER, TARGET, usePalette } from '../theme/theme';
+
+const words = strings.list;
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER + 4, gap: 8 },
+  progress: { flex: 1 },
+  sort: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
+});
+
+function Progress(): ReactNode {
+  const text = useEngineState(({ rows }) => {
+    const open = countOpen(rows);
+    return rows.length > 0 ? words.progress(open, rows.length - open) : '';
+  });
+  return (
+    <Type variant="caption" tone="muted" numberOfLines={2} style={styles.progress}>
+      {text}
+    </Type>
+  );
+}
+
+export const SortBar = memo(function SortBar(): ReactNode {
+  const { dispatch } = useEngine();
+  const current = useEngineState((state) => state.settings.sortMode);
+  const [menu, showMenu] = usePopupMenu();
+  const button = useRef<View>(null);
+  const label = words.sortBy(words.sortModes[current]);
+  const items = SORT_MODES.map((sortMode) => ({
+    label: words.sortModes[sortMode],
+    checked: sortMode === current,
+    onPress: (): void => void dispatch({ type: 'editSettings', edit: { sortMode } }),
+  }));
+  return (
+    <View style={styles.bar}>
+      <Progress />
+      <Touch
+        ref={button}
+        style={styles.sort}
+        onPress={() => showMenu(button.current, label, items)}
+      >
+        <Type variant="captionStrong" tone="accent">
+          {label}
+        </Type>
+        <Icon name="chevron-down" size={16} weight={2.4} color={usePalette().accent} />
+      </Touch>
+      {menu}
+    </View>
+  );
+});

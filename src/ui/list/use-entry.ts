@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import type { Decision, NewTask } from '../../core/commands/command';
+import { LIMITS } from '../../core/model';
+import { LINE_BREAK, readPastedList } from '../../core/sharing/paste';
+import { strings } from '../../core/strings';
+import { cleanText } from '../../core/text';
+import { useEngine } from '../shell/context';
+import { useNotify } from '../shell/notices';
+
+export interface Entry {
+  text: string;
+  problem: string | null;
+  change(text: string): void;
+  submit(): void;
+}
+
+/** The entry field's behaviour. Whatever is not added stays in the field, with the reason. */
+export function useEntry(onAdded: (task: { id: string }) => void): Entry {
+  const engine = useEngine();
+  const notify = useNotify();
+  const [{ text, problem }, setField] = useState({ text: '', problem: null as string | null });
+
+  const add = (tasks: readonly NewTask[]): Decision => {
+    const listId = engine.state.settings.activeListId;
+    const decision = engine.dispatch({ type: 'addTasks', listId, tasks });
+    const [first] = decision.writes;
+    if (first?.table === 'tasks') onAdded({ id: first.id });
+    return decision;
+  };
+
+  const addLine = (title: string): void => {
+    const refusal = cleanText(title) === '' ? undefined : add([{ title }]).refusal;
+    setField({ text: refusal ? title : '', problem: refusal ?? null });
+  };
+
+  const addLines = (pasted: string): void => {
+    const list = readPastedList(pasted, engine.state.settings, engine.state.locale);
+    if ('refusal' in list) return setField({ text: pasted, problem: list.refusal });
+    const { refusal, undo } = add(list.tasks);
+    if (refusal) return setField({ text: pasted, problem: refusal });
+
+    if (undo) notify(strings.notices.added(list.tasks.length, list.heading), undo);
+    const left = list.handedBack.length;
+    setField({
+      text: list.handedBack.join('\n'),
+      problem: left > 0 ? strings.problems.linesTooLong(left, LIMITS.taskTitleLength) : null,
+    });
+  };
+
+  return {
+    text,
+    problem,
+    change(next) {
+      // Lines that were handed back are being mended, and wait for Enter.
+      const isMending =
+        LINE_BREAK.test(text) &&
+        (next.startsWith(text.slice(0, 20)) || next.endsWith(text.slice(-20)));
+      if (isMending || !LINE_BREAK.test(next)) setField({ text: next, problem: null });
+      // Some keyboards type a line break where others submit.
+      else if (next === `${text}\n`) addLine(text);
+      else if (LINE_BREAK.test(next.trim())) addLines(next);
+      else setField({ text: next.trim(), problem: null });
+    },
+    submit: () => (LINE_BREAK.test(text) ? addLines(text) : addLine(text)),
+  };
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import type { ChoreList } from '../../core/model';
+import { strings } from '../../core/strings';
+import { Button } from '../parts/button';
+import { Field } from '../parts/field';
+import { Question } from '../parts/question';
+import { Type } from '../parts/type';
+import { useEngine } from '../shell/context';
+import { useAct } from '../shell/notices';
+
+const words = strings.lists;
+
+interface ListQuestionProps {
+  list: ChoreList;
+  onClose(): void;
+}
+
+export function RenameQuestion({ list, onClose }: ListQuestionProps): ReactNode {
+  const { dispatch } = useEngine();
+  const [title, setTitle] = useState(list.title);
+  const [problem, setProblem] = useState<string | null>(null);
+  const rename = (): void => {
+    const { refusal } = dispatch({ type: 'renameList', listId: list.id, title });
+    if (refusal) setProblem(refusal);
+    else onClose();
+  };
+  return (
+    <Question
+      heading={words.renameHeading}
+      onDismiss={onClose}
+      answers={<Button kind="primary" label={strings.actions.save} onPress={rename} />}
+    >
+      <Field
+        autoFocus
+        label={words.name}
+        value={title}
+        problem={problem}
+        onChangeText={setTitle}
+        onSubmit={rename}
+      />
+    </Question>
+  );
+}
+
+export function DeleteQuestion({
+  list,
+  total,
+  onClose,
+}: ListQuestionProps & { total: number }): ReactNode {
+  const act = useAct();
+  const remove = (): void => {
+    onClose();
+    act({ type: 'deleteList', listId: list.id });
+  };
+  return (
+    <Question
+      heading={words.confirm(list.title)}
+      onDismiss={onClose}
+      answers={<Button kind="danger" label={strings.actions.delete} onPress={remove} />}
+    >
+      <Type tone="muted">{words.willLose(total)}</Type>
+    </Question>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touch } from '../../widget/preview/touch';
+import { TARGET, themed } from '../theme/theme';
+import { Type } from './type';
+
+const useStyles = themed((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: 8,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.ground,
+  },
+  chosen: { backgroundColor: palette.accent },
+  disabled: { opacity: 0.45 },
+}));
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  /** For screen readers, where the label is too short to say. */
+  name?: string;
+}
+
+interface ChoicesProps<Value> {
+  label: string;
+  choices: readonly Choice<Value>[];
+  /** An array makes each choice a toggle of its own. */
+  chosen: Value | readonly Value[];
+  disabled?: boolean;
+  onChoose(value: Value): void;
+}
+
+/** A segmented control that wraps, so that long names and large text stay whole. */
+export function Choices<Value>(props: ChoicesProps<Value>): ReactNode {
+  const { label, choices, chosen, disabled, onChoose } = props;
+  const styles = useStyles();
+  const toggles = Array.isArray(chosen);
+  return (
+    <View role={toggles ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+      {choices.map((choice) => {
+        const isOn = toggles ? chosen.includes(choice.value) : chosen === choice.value;
+        return (
+          <Touch
+            key={String(choice.value)}
+            role={toggles ? 'checkbox' : 'radio'}
+            aria-checked={isOn}
+            aria-label={choice.name}
+            disabled={disabled}
+            onPress={() => onChoose(choice.value)}
+            style={[styles.segment, isOn && styles.chosen, disabled && styles.disabled]}
+          >
+            <Type
+              variant={isOn ? 'label' : 'note'}
+              tone={isOn ? 'onAccent' : 'ink'}
+              numberOfLines={1}
+            >
+              {choice.label}
+            </Type>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}

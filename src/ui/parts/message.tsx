@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { themed, usePalette } from '../theme/theme';
+import { Icon } from './icon';
+import type { IconName } from './icon-paths';
+import { Type } from './type';
+
+const useStyles = themed((palette) => ({
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 28, gap: 12 },
+  disc: { padding: 18, borderRadius: 40, marginBottom: 4, backgroundColor: palette.accentSoft },
+  text: { textAlign: 'center', maxWidth: 420 },
+}));
+
+interface MessageProps {
+  icon: IconName;
+  heading?: string;
+  lines?: readonly string[];
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** Fills the room where there is nothing else to show. */
+export function Message({ icon, heading, lines = [], children }: MessageProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.message} keyboardShouldPersistTaps="handled">
+      <View style={styles.disc}>
+        <Icon name={icon} size={32} color={usePalette().accent} />
+      </View>
+      {heading && (
+        <Type variant="title" role="heading" style={styles.text}>
+          {heading}
+        </Type>
+      )}
+      {lines.filter(Boolean).map((line) => (
+        <Type key={line} tone="muted" style={styles.text}>
+          {line}
+        </Type>
+      ))}
+      {children}
+    </ScrollView>
+  );
+}

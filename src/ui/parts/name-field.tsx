@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { Person } from '../../core/model';
+import { initialOf } from '../../core/people';
+import { strings } from '../../core/strings';
+import { cleanText } from '../../core/text';
+import { Badges } from '../../widget/preview/badges';
+import { usePalette } from '../theme/theme';
+import { Field } from './field';
+import type { WrappingInputProps } from './wrapping-input';
+
+interface NameFieldProps extends WrappingInputProps {
+  person: Person;
+  value: string;
+  problem: string | null;
+}
+
+/** A person's name, beside the badge that it will give them. */
+export function NameField({ person, ...props }: NameFieldProps): ReactNode {
+  const label = person === 'A' ? strings.people.you : strings.people.partner;
+  const badges = [{ person, initial: initialOf(cleanText(props.value)) }];
+  return (
+    <Field {...props} label={label} autoCapitalize="words" autoCorrect={false}>
+      <Badges badges={badges} size={36} palette={usePalette()} />
+    </Field>
+  );
+}

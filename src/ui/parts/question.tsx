@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { strings } from '../../core/strings';
+import { Button } from './button';
+import { Type } from './type';
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: { borderRadius: 20, width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center' },
+  content: { paddingHorizontal: 20, paddingBottom: 12, gap: 12 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4 },
+});
+
+interface QuestionProps {
+  heading: string;
+  /** The buttons that follow Cancel. */
+  answers: ReactNode;
+  onDismiss(): void;
+  children?: ReactNode;
+}
+
+/** A dialog, shown for as long as it is mounted. The Modal keeps keyboard focus inside it. */
+export function Question({ heading, answers, onDismiss, children }: QuestionProps): ReactNode {
+  return (
+    <Modal transparent statusBarTranslucent aria-label={heading} onRequestClose={onDismiss}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Type variant="title" role="heading" aria-level={2}>
+                {heading}
+              </Type>
+              {children}
+              <View style={styles.answers}>
+                <Button label={strings.actions.cancel} onPress={onDismiss} />
+                {answers}
+              </View>
+            </ScrollView>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

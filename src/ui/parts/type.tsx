@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { themed, TYPE } from '../theme/theme';
+
+const variants = StyleSheet.create(TYPE);
+
+const useTones = themed((palette) => ({
+  ink: { color: palette.ink },
+  muted: { color: palette.muted },
+  accent: { color: palette.accent },
+  onAccent: { color: palette.onAccent },
+  overdue: { color: palette.overdue },
+}));
+
+export type Tone = keyof ReturnType<typeof useTones>;
+
+interface TypeProps extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: Tone;
+}
+
+export function Type({ variant = 'body', tone = 'ink', style, ...props }: TypeProps): ReactNode {
+  const tones = useTones();
+  return <Text {...props} style={[variants[variant], tones[tone], style]} />;
+}
+
+/** Why an input was refused. Screen readers announce it as it appears. */
+export function Problem({
+  text,
+  style,
+}: {
+  text: string | null;
+  style?: TextProps['style'];
+}): ReactNode {
+  if (!text) return null;
+  return (
+    <Type variant="note" tone="overdue" role="alert" aria-live="polite" style={style}>
+      {text}
+    </Type>
+  );
+}

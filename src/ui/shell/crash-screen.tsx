@@ -1,0 +1,23 @@
+import { router, SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { causeOf } from '../../core/errors';
+import { strings } from '../../core/strings';
+import { Button } from '../parts/button';
+import { Message } from '../parts/message';
+import { Frame } from './frame';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { crashed, crashedAdvice, home } = strings.lost;
+  useEffect(() => SplashScreen.hide(), []);
+  const goHome = (): void => {
+    router.replace('/');
+    void retry();
+  };
+  return (
+    <Frame>
+      <Message icon="alert" heading={crashed} lines={[crashedAdvice, causeOf(error)]}>
+        <Button kind="primary" label={home} onPress={goHome} />
+      </Message>
+    </Frame>
+  );
+}

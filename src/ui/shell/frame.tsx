@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
+import { Portal, ThemeProvider } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { PALETTES } from '../../core/palette';
+import { paperTheme } from '../theme/paper-theme';
+import { SchemeContext } from '../theme/theme';
+
+const FILL = { flex: 1 };
+
+/** The theme, and the room that is clear of the system's bars and the keyboard. */
+export function Frame({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useMemo(() => paperTheme(scheme), [scheme]);
+  return (
+    <SchemeContext value={scheme}>
+      <ThemeProvider theme={theme}>
+        <StatusBar style="auto" />
+        <View role="main" style={[FILL, { backgroundColor: PALETTES[scheme].ground }]}>
+          <Portal.Host>
+            {/* Android is edge to edge, so there too the keyboard covers the window. */}
+            <KeyboardAvoidingView behavior="padding" style={FILL}>
+              <SafeAreaView style={FILL}>{children}</SafeAreaView>
+            </KeyboardAvoidingView>
+          </Portal.Host>
+        </View>
+      </ThemeProvider>
+    </SchemeContext>
+  );
+}

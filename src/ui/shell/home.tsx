@@ -1,0 +1,49 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { strings } from '../../core/strings';
+import { OnboardingScreen } from '../onboarding/onboarding-screen';
+import { Banner } from '../parts/banner';
+import { usePalette } from '../theme/theme';
+import { WidgetAside } from '../widget/widget-aside';
+import { useDevice, useEngine, useEngineState } from './context';
+import { NoticeProvider } from './notices';
+import { NotificationAccessProvider } from './notification-access';
+import { useEachMinute } from './use-each-minute';
+
+const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, app: { flex: 1 } });
+
+function FailureBanner(): ReactNode {
+  const text = useEngineState(({ saveFailure, reminderFailure }) => {
+    if (saveFailure !== null) return strings.storage.saveFailed(saveFailure);
+    return reminderFailure === null ? null : strings.reminders.failed(reminderFailure);
+  });
+  return text && <Banner isWarning text={text} />;
+}
+
+function Screens(): ReactNode {
+  const { notifications } = useDevice();
+  const contentStyle = { backgroundColor: usePalette().ground };
+  useEffect(
+    () => notifications.onOpenTask((id) => router.push({ pathname: '/task', params: { id } })),
+    [notifications],
+  );
+  return <Stack screenOptions={{ headerShown: false, contentStyle, freezeOnBlur: true }} />;
+}
+
+/** The app proper, once its database is open. */
+export function Home(): ReactNode {
+  const isOnboarded = useEngineState((state) => state.settings.onboarded);
+  useEachMinute(useEngine().moveClock);
+  return (
+    <View style={styles.row}>
+      <View style={styles.app}>
+        <FailureBanner />
+        <NotificationAccessProvider>
+          <NoticeProvider>{isOnboarded ? <Screens /> : <OnboardingScreen />}</NoticeProvider>
+        </NotificationAccessProvider>
+      </View>
+      <WidgetAside />
+    </View>
+  );
+}

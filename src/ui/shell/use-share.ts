@@ -1,0 +1,21 @@
+import { causeOf } from '../../core/errors';
+import { strings } from '../../core/strings';
+import type { ShareResult, Sharing } from '../../engine/device';
+import { useDevice } from './context';
+import { useNotify } from './notices';
+
+export type Share = (send: (sharing: Sharing) => Promise<ShareResult>) => Promise<void>;
+
+/** Shares something, and says what became of it where no share sheet opened. */
+export function useShare(): Share {
+  const { sharing } = useDevice();
+  const notify = useNotify();
+  return async (send) => {
+    try {
+      const result = await send(sharing);
+      if (result !== 'shared') notify(strings.notices[result]);
+    } catch (error) {
+      notify(strings.notices.shareFailed(causeOf(error)));
+    }
+  };
+}

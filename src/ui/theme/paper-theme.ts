@@ -1,0 +1,52 @@
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { PALETTES, type Scheme } from '../../core/palette';
+import { TYPE } from './theme';
+
+export function paperTheme(scheme: Scheme): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+  const palette = PALETTES[scheme];
+  const { raised } = palette;
+  const fonts = Object.entries(base.fonts).map(([name, font]) => [
+    name,
+    { ...font, fontFamily: 'System', letterSpacing: 0 },
+  ]);
+  return {
+    ...base,
+    roundness: 3,
+    animation: { scale: 0.6 },
+    fonts: {
+      ...Object.fromEntries(fonts),
+      labelLarge: { ...TYPE.label, fontFamily: 'System', letterSpacing: 0 },
+    },
+    colors: {
+      ...base.colors,
+      primary: palette.accent,
+      onPrimary: palette.onAccent,
+      primaryContainer: palette.accentSoft,
+      onPrimaryContainer: palette.ink,
+      secondaryContainer: palette.accentSoft,
+      tertiaryContainer: palette.accentSoft,
+      onTertiaryContainer: palette.ink,
+      background: palette.ground,
+      surface: raised,
+      surfaceVariant: palette.sunken,
+      onSurface: palette.ink,
+      onSurfaceVariant: palette.muted,
+      outline: palette.muted,
+      outlineVariant: palette.line,
+      error: palette.overdue,
+      inverseSurface: palette.ink,
+      inverseOnSurface: palette.ground,
+      inversePrimary: PALETTES[scheme === 'dark' ? 'light' : 'dark'].accent,
+      backdrop: '#00000073',
+      elevation: {
+        level0: 'transparent',
+        level1: raised,
+        level2: raised,
+        level3: raised,
+        level4: raised,
+        level5: raised,
+      },
+    },
+  };
+}

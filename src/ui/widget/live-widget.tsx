@@ -1,0 +1,31 @@
+import { useCallback, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { parseSnapshot } from '../../core/widget/snapshot';
+import { parseQueue } from '../../core/widget/taps';
+import type { WidgetPage } from '../../engine/device';
+import { useEachMinute } from '../shell/use-each-minute';
+import { Wallpaper } from './wallpaper';
+
+interface LiveWidgetProps {
+  page: WidgetPage;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The browser's widget. Like the one on iOS, it knows only the snapshot and its own queue. */
+export function LiveWidget({ page, style }: LiveWidgetProps): ReactNode {
+  const [minute, setMinute] = useState(Date.now);
+  useEachMinute(useCallback(() => setMinute(Date.now()), []));
+  const snapshotJson = useSyncExternalStore(page.subscribe, page.readSnapshot);
+  const queueJson = useSyncExternalStore(page.subscribe, page.readQueue);
+  const snapshot = useMemo(() => parseSnapshot(snapshotJson), [snapshotJson]);
+  const taps = useMemo(() => parseQueue(queueJson), [queueJson]);
+  return (
+    <Wallpaper
+      snapshot={snapshot}
+      taps={taps}
+      now={minute}
+      onSetDone={(taskId, done) => page.queueTap({ taskId, done })}
+      style={style}
+    />
+  );
+}

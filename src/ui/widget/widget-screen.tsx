@@ -1,0 +1,25 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { strings } from '../../core/strings';
+import { Type } from '../parts/type';
+import { useDevice } from '../shell/context';
+import { LiveWidget } from './live-widget';
+
+const styles = StyleSheet.create({
+  wallpaper: { flex: 1 },
+  caption: { padding: 12, textAlign: 'center' },
+});
+
+export function WidgetScreen(): ReactNode {
+  const { widgetPage } = useDevice();
+  if (!widgetPage) return <Redirect href="/" />;
+  return (
+    <>
+      <LiveWidget page={widgetPage} style={styles.wallpaper} />
+      <Type variant="caption" tone="muted" role="heading" style={styles.caption}>
+        {strings.widget.caption}
+      </Type>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { badgeLook, type Palette } from '../../core/palette';
+import type { Badge } from '../../core/people';
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', gap: 3 },
+  badge: { fontWeight: '700', textAlign: 'center', overflow: 'hidden' },
+});
+
+interface BadgesProps {
+  badges: readonly Badge[];
+  size: number;
+  palette: Palette;
+}
+
+/** Hidden from screen readers, which hear the names from whatever the badges stand beside. */
+export function Badges({ badges, size, palette }: BadgesProps): ReactNode {
+  return (
+    <View style={styles.badges} aria-hidden>
+      {badges.map(({ person, initial }) => {
+        const { fill, radius, font } = badgeLook(person, size, palette);
+        const shape = { width: size, height: size, lineHeight: size, borderRadius: radius };
+        const paint = { backgroundColor: fill, color: palette.onPerson, fontSize: font };
+        return (
+          <Text key={person} allowFontScaling={false} style={[styles.badge, shape, paint]}>
+            {initial}
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
