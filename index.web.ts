@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { install } from './src/boot/install';
+
+addEventListener('load', install);

@@ -1,0 +1,17 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { writeIosLayout } = require('./scripts/ios-layout');
+
+// Here, so that no bundle can be made with a stale copy of the core in its widget.
+writeIosLayout();
+
+const config = getDefaultConfig(__dirname);
+
+// The browser's SQLite.
+config.resolver.assetExts.push('wasm');
+
+// A module runs when it is first used, so a start pays only for what it shows.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

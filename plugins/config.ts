@@ -1,0 +1,113 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from '../package.json';
+import { BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
+import { PALETTES } from '../src/core/palette';
+import { strings } from '../src/core/strings';
+import { adIds } from './ad-ids';
+import { withAndroidFiles } from './edits';
+import { withPrivacy } from './with-privacy';
+import { withWidgetClock } from './with-widget-clock';
+
+const { light, dark } = PALETTES;
+const { description } = strings.widget;
+const ads = adIds(process.env);
+
+const ANDROID_WIDGET = {
+  name: WIDGET_NAME,
+  label: strings.appName,
+  description,
+  minWidth: '110dp',
+  minHeight: '110dp',
+  targetCellWidth: 4,
+  targetCellHeight: 3,
+  resizeMode: 'horizontal|vertical',
+  previewImage: './assets/widget-preview.png',
+  updatePeriodMillis: 30 * 60 * 1000,
+};
+
+const IOS_WIDGET = {
+  name: WIDGET_NAME,
+  displayName: strings.appName,
+  description,
+  supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
+  contentMarginsDisabled: true,
+};
+
+const base: ExpoConfig = {
+  name: strings.appName,
+  slug: 'chores-for-two',
+  version,
+  scheme: URL_SCHEME,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: BUNDLE_ID,
+    // A widget's buttons need iOS 17.
+    deploymentTarget: '17.0',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          // The app's own defaults, and those that it shares with its widget.
+          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+        },
+      ],
+    },
+  },
+  android: {
+    package: BUNDLE_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: light.accent,
+    },
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'FOREGROUND_SERVICE',
+      'ACCESS_NOTIFICATION_POLICY',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single' },
+  extra: { bannerIds: ads.banners },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-localization',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 140,
+        backgroundColor: light.ground,
+        dark: { backgroundColor: dark.ground },
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${BUNDLE_ID}.widget`,
+        groupIdentifier: `group.${BUNDLE_ID}`,
+        widgets: [IOS_WIDGET],
+      },
+    ],
+    ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
+    ['react-native-google-mobile-ads', { ...ads.apps, delayAppMeasurementInit: true }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          extraProguardRules: '-keep class com.google.android.gms.internal.consent_sdk.** { *; }',
+        },
+      },
+    ],
+  ],
+};
+
+// Ours are registered before the listed plugins, and so have the last word on each native file.
+export const config = withAndroidFiles(withWidgetClock(withPrivacy(base)), {
+  'assets/notification-icon.png': 'res/drawable-xxxhdpi/notification_icon.png',
+});

@@ -1,0 +1,3 @@
+module.exports = {
+  dependencies: { 'react-native-android-widget': { platforms: { ios: null } } },
+};

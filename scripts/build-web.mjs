@@ -1,0 +1,26 @@
+import { cpSync, rmSync } from 'node:fs';
+import { generateSW } from 'workbox-build';
+import { expo } from './expo.mjs';
+
+const ROUTES = ['lists', 'recap', 'settings', 'task', 'widget'];
+
+expo(['export', '--platform', 'web', '--output-dir', 'dist', ...process.argv.slice(2)]);
+rmSync('dist/metadata.json');
+
+await generateSW({
+  globDirectory: 'dist',
+  globPatterns: ['**/*.{html,js,json,png,wasm}'],
+  swDest: 'dist/sw.js',
+  navigateFallback: '/index.html',
+  importScripts: ['/notification-tap.js'],
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  // A new release takes over at once, and shows from the next load.
+  skipWaiting: true,
+  clientsClaim: true,
+});
+
+// A page for each route, so that a reload works on a server that only serves files.
+for (const page of [...ROUTES.map((route) => `${route}/index.html`), '404.html']) {
+  cpSync('dist/index.html', `dist/${page}`);
+}

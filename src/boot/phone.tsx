@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { onNotificationEvent } from '../platform/notification-events';
+import { openEngine, wake } from './engine';
+
+/** Requires are inlined, so a widget tap or a notification action never loads a screen. */
+function App(): ReactNode {
+  void preventAutoHideAsync();
+  return <ExpoRoot context={require.context('../app')} />;
+}
+
+/** What both phones do as their runtime starts, with or without a screen. */
+export function startPhone(): void {
+  onNotificationEvent(async (command) => {
+    const engine = await openEngine();
+    if (command) engine.dispatch(command);
+    await wake(engine);
+  });
+  registerRootComponent(App);
+  // After a change of zone nothing else may ask. A failure is shown by whoever asks next.
+  openEngine().catch(() => undefined);
+}

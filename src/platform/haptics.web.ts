@@ -1,0 +1,3 @@
+export function tickFeedback(): void {
+  navigator.vibrate?.(8);
+}

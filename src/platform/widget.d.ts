@@ -1,0 +1,4 @@
+import type { WidgetHost } from './widget-host';
+
+/** Metro picks the Android, iOS or web twin. */
+export declare const widget: WidgetHost;

@@ -1,0 +1,42 @@
+import { randomUUID } from 'expo-crypto';
+import { compactJson } from '../core/json';
+import { parseSnapshot } from '../core/widget/snapshot';
+import { appendTap, newTap, parseQueue } from '../core/widget/taps';
+import type { WidgetPage } from '../engine/device';
+import type { WidgetHost } from './widget-host';
+
+const SNAPSHOT = 'chores.widget.snapshot';
+const QUEUE = 'chores.widget.queue';
+
+function store(key: string, value: string | null): void {
+  if (value === null) localStorage.removeItem(key);
+  else localStorage.setItem(key, value);
+  // The browser tells only the other tabs.
+  dispatchEvent(new StorageEvent('storage', { key }));
+}
+
+function watch(keys: readonly string[], listener: () => void): () => void {
+  const onStorage = ({ key }: StorageEvent): void => {
+    if (key === null || keys.includes(key)) listener();
+  };
+  addEventListener('storage', onStorage);
+  return () => removeEventListener('storage', onStorage);
+}
+
+const page: WidgetPage = {
+  readSnapshot: () => localStorage.getItem(SNAPSHOT),
+  readQueue: () => localStorage.getItem(QUEUE),
+  queueTap({ taskId, done }) {
+    const acknowledged = parseSnapshot(page.readSnapshot())?.acknowledged ?? null;
+    const tap = newTap(randomUUID(), taskId, done, Date.now());
+    store(QUEUE, appendTap(parseQueue(page.readQueue()), acknowledged, tap));
+  },
+  subscribe: (listener) => watch([SNAPSHOT, QUEUE], listener),
+};
+
+export const widget: WidgetHost = {
+  readQueue: async () => page.readQueue(),
+  publish: async (snapshot) => store(SNAPSHOT, snapshot && compactJson(snapshot)),
+  onQueued: (listener) => watch([QUEUE], listener),
+  page,
+};

@@ -1,0 +1,45 @@
+import { Button } from '@expo/ui/swift-ui';
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { ReactElement } from 'react';
+import { widgetColors } from '../../core/widget/colors';
+import { parseSnapshot } from '../../core/widget/snapshot';
+import { parseQueue } from '../../core/widget/taps';
+import { widgetView } from '../../core/widget/view';
+import { IosWidget } from './ios-widget';
+import { press } from './press';
+import type { WidgetProps } from './props';
+
+/** The extension is not told its size. These are the smallest of any phone that runs iOS 17. */
+const SIZES: Record<string, { width: number; height: number }> = {
+  systemSmall: { width: 141, height: 141 },
+  systemMedium: { width: 292, height: 141 },
+  systemLarge: { width: 292, height: 311 },
+};
+
+interface Environment extends WidgetEnvironment {
+  /** The target of the button that was pressed. It comes from our patch. */
+  pressed?: string;
+  /** The user's text size, as a multiple of the default. It comes from our patch. */
+  fontScale?: number;
+}
+
+/** Runs in the widget extension, with the core bundled in by scripts/ios-layout.js. */
+export default function layout(props: WidgetProps, environment: Environment): ReactElement {
+  const { pressed, date, widgetFamily, colorScheme = 'light', fontScale = 1 } = environment;
+  // The library looks for the pressed button in a fresh drawing, which it may have left.
+  if (pressed) return <Button target={pressed} onPress={() => press(props, JSON.parse(pressed))} />;
+
+  const size = { width: 141, height: 141, ...SIZES[widgetFamily], fontScale };
+  const view = widgetView(
+    parseSnapshot(props.snapshot),
+    parseQueue(props.queue),
+    date.getTime(),
+    size,
+  );
+  // On a tinted home screen every opaque colour becomes the tint, and would swallow the text on it.
+  const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
+  const colors = widgetColors(colorScheme, view.opacity);
+  const faint = '#FFFFFF40';
+  const tinted = { ...colors, plate: '#00000000', personA: faint, personB: faint } as const;
+  return <IosWidget view={view} colors={isTinted ? tinted : colors} />;
+}

@@ -1,0 +1,15 @@
+/** What the extension keeps in UserDefaults. A null would throw there, so objects go as JSON. */
+export interface WidgetProps {
+  /** Written by the app. */
+  snapshot?: string;
+  /** Written by the app, and read by the patched timeline provider. */
+  redrawMinutes?: number[];
+  /** Written by presses, under a key that the app never writes. */
+  queue?: string;
+  lastTouch?: { row: number; at: number };
+}
+
+export interface PressResult extends WidgetProps {
+  /** Read by the patched intent, which removes these notifications. */
+  endedReminders?: string[];
+}
