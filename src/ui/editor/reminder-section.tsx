@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
-import { REMINDER_OFFSETS } from '../../core/model';
+import { REMINDER_OFFSETS, type Task } from '../../core/model';
 import { fireTime } from '../../core/reminders/reminder';
 import { firstOutstandingDay } from '../../core/repeats';
 import { strings } from '../../core/strings';
-import { Choices } from '../parts/choices';
+import { Choices, type Choice } from '../parts/choices';
 import { Section } from '../parts/section';
 import type { DraftProps } from './draft';
 
 const words = strings.editor;
 
-const CHOICES = [
-  { value: null, label: words.reminderOff },
-  ...REMINDER_OFFSETS.map((value) => ({ value, label: words.offset(value) })),
+const CHOICES: Choice<Task['reminderOffsetMin']>[] = [
+  { value: null, label: words.reminderOff, share: '45%' },
+  ...REMINDER_OFFSETS.map((value) => ({
+    value,
+    label: words.offset(value),
+    share: value === 0 ? ('45%' as const) : undefined,
+  })),
 ];
 
 export function ReminderSection({ result, now, change }: DraftProps): ReactNode {

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { dayLabel, dayOfMonth, weekdayName, weekdaysInOrder } from '../../core/date-labels';
 import { LIMITS, type Day, type Locale, type Repeat } from '../../core/model';
 import { describeRepeat } from '../../core/repeat-words';
@@ -10,6 +11,9 @@ import { Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
 import type { DraftProps } from './draft';
 import { Stepper } from './stepper';
+
+/** Seven toggles keep their full size on one line from this window width. */
+const WIDTH_FOR_A_WEEK = 380;
 
 const words = strings.editor;
 
@@ -33,6 +37,7 @@ interface RuleProps {
 }
 
 function RuleControls({ repeat, locale, onChange }: RuleProps): ReactNode {
+  const share = useWindowDimensions().width < WIDTH_FOR_A_WEEK ? '22%' : '10%';
   return (
     <>
       {repeat.kind === 'weekly' && (
@@ -42,6 +47,7 @@ function RuleControls({ repeat, locale, onChange }: RuleProps): ReactNode {
             value,
             label: weekdayName(value, 'weekdayLetter', locale),
             name: weekdayName(value, 'weekday', locale),
+            share,
           }))}
           chosen={repeat.weekdays}
           onChoose={(day) => {

@@ -11,8 +11,8 @@ import { GUTTER, TARGET, themed } from '../theme/theme';
 
 const useStyles = themed((palette) => ({
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  scroller: { flexGrow: 0, flexShrink: 1 },
-  chips: { paddingLeft: GUTTER, paddingRight: 8, gap: 8 },
+  scroller: { flexGrow: 0, flexShrink: 1, marginRight: 8 },
+  chips: { paddingLeft: GUTTER, gap: 8 },
   chip: {
     minHeight: TARGET,
     minWidth: TARGET,

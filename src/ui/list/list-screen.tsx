@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../parts/page';
 import { AdSlot, useFingerWatch } from './ad-slot';
 import { EntryBar } from './entry-bar';
-import { ListBanners } from './list-banners';
 import { ListBody } from './list-body';
 import { ListChips } from './list-chips';
 import { ListMenu } from './list-menu';
+import { PermissionBanner } from './permission-banner';
 import { SortBar } from './sort-bar';
 
 const styles = StyleSheet.create({
@@ -27,7 +27,7 @@ export function ListScreen(): ReactNode {
         </View>
         <SortBar />
         <ListBody added={added} />
-        <ListBanners />
+        <PermissionBanner />
         <AdSlot fingers={fingers} />
         <EntryBar onAdded={setAdded} />
       </View>

@@ -8,7 +8,8 @@ import { Icon } from '../parts/icon';
 import { usePopupMenu } from '../parts/popup-menu';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
-import { GUTTER, TARGET, usePalette } from '../theme/theme';
+import { useTextScale } from '../theme/text-scale';
+import { GUTTER, LARGE_TEXT, TARGET, usePalette } from '../theme/theme';
 
 const words = strings.list;
 
@@ -19,9 +20,10 @@ const styles = StyleSheet.create({
 });
 
 function Progress(): ReactNode {
+  const isLarge = useTextScale() > LARGE_TEXT;
   const text = useEngineState(({ rows }) => {
     const open = countOpen(rows);
-    return rows.length > 0 ? words.progress(open, rows.length - open) : '';
+    return rows.length > 0 ? words.progress(open, isLarge ? 0 : rows.length - open) : '';
   });
   return (
     <Type variant="caption" tone="muted" numberOfLines={2} style={styles.progress}>

@@ -8,6 +8,7 @@ import { COLUMN_WIDTH, GUTTER, RADIUS, themed } from '../theme/theme';
 import { rowOffsets } from './row-layout';
 import { TaskRow } from './task-row';
 import { useRowActions } from './use-row-actions';
+import { WidgetHint } from './widget-hint';
 
 const useStyles = themed((palette) => ({
   list: { flex: 1, marginHorizontal: GUTTER, marginBottom: 4, borderRadius: RADIUS },
@@ -62,6 +63,7 @@ export function TaskList({ rows, added }: TaskListProps): ReactNode {
           return { index, offset, length: next - offset };
         }}
         initialNumToRender={Math.ceil(window.height / 56)}
+        ListFooterComponent={WidgetHint}
         windowSize={3}
         {...KEEPS_CELLS}
         keyboardShouldPersistTaps="handled"

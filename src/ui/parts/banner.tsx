@@ -8,34 +8,30 @@ import { Type } from './type';
 const useStyles = themed((palette) => ({
   banner: {
     flexDirection: 'row',
-    maxHeight: '28%',
+    maxHeight: '30%',
     marginHorizontal: GUTTER,
     marginVertical: 4,
     borderRadius: RADIUS,
-    backgroundColor: palette.accentSoft,
+    borderWidth: 1,
+    borderColor: palette.overdue,
+    backgroundColor: palette.raised,
   },
-  warning: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.overdue },
-  words: { paddingHorizontal: 14, paddingVertical: 10, gap: 2 },
-  action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  words: { paddingHorizontal: 14, paddingVertical: 10 },
+  action: { alignSelf: 'flex-start', paddingHorizontal: 0, marginBottom: -8 },
 }));
 
 interface BannerProps {
-  heading?: string;
   text: string;
-  isWarning?: boolean;
   action?: { label: string; onPress(): void };
   onDismiss?(): void;
 }
 
-export function Banner({ heading, text, isWarning, action, onDismiss }: BannerProps): ReactNode {
+/** A warning that stays for as long as its cause does. */
+export function Banner({ text, action, onDismiss }: BannerProps): ReactNode {
   const styles = useStyles();
   return (
-    <View
-      role={isWarning ? 'alert' : undefined}
-      style={[styles.banner, isWarning && styles.warning]}
-    >
+    <View role="alert" style={styles.banner}>
       <ScrollView contentContainerStyle={styles.words}>
-        {heading && <Type variant="label">{heading}</Type>}
         <Type variant="note">{text}</Type>
         {action && <Button {...action} style={styles.action} />}
       </ScrollView>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touch } from '../../widget/preview/touch';
-import { TARGET, themed } from '../theme/theme';
+import { useTextScale } from '../theme/text-scale';
+import { LARGE_TEXT, TARGET, themed } from '../theme/theme';
 import { Type } from './type';
 
 const useStyles = themed((palette) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
@@ -26,6 +27,8 @@ export interface Choice<Value> {
   label: string;
   /** For screen readers, where the label is too short to say. */
   name?: string;
+  /** The least share of a line that it takes, where the choices should wrap evenly. */
+  share?: `${number}%`;
 }
 
 interface ChoicesProps<Value> {
@@ -42,6 +45,8 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactNode {
   const { label, choices, chosen, disabled, onChoose } = props;
   const styles = useStyles();
   const toggles = Array.isArray(chosen);
+  // Large words need their own width, but a toggle is one letter.
+  const keepsShares = useTextScale() <= LARGE_TEXT || toggles;
   return (
     <View role={toggles ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {choices.map((choice) => {
@@ -54,7 +59,12 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactNode {
             aria-label={choice.name}
             disabled={disabled}
             onPress={() => onChoose(choice.value)}
-            style={[styles.segment, isOn && styles.chosen, disabled && styles.disabled]}
+            style={[
+              styles.segment,
+              keepsShares && choice.share && { flexBasis: choice.share },
+              isOn && styles.chosen,
+              disabled && styles.disabled,
+            ]}
           >
             <Type
               variant={isOn ? 'label' : 'note'}

@@ -13,6 +13,7 @@ const useStyles = themed((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: 8,
   },

@@ -25,9 +25,10 @@ const useStyles = themed((palette) => ({
   part: { marginHorizontal: 20, paddingVertical: 16, gap: 10 },
   ruled: { borderTopWidth: 1, borderColor: palette.line },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  swatch: { width: 10, height: 10, borderRadius: 3 },
+  person: { gap: 6 },
+  track: { borderRadius: 3, backgroundColor: palette.ground },
+  share: { height: 6, borderRadius: 3 },
   grow: { flex: 1, textAlign: 'left' },
-  name: { flexShrink: 1 },
 }));
 
 interface RecapCardProps {
@@ -64,13 +65,25 @@ export function RecapCard({ recap, names, locale, ref }: RecapCardProps): ReactN
         </View>
         <View style={[styles.part, styles.ruled]}>
           {rows.map(({ assignee, label, count }) => (
-            <View key={assignee} testID="recap-row" accessible style={styles.line}>
-              <View style={[styles.swatch, { backgroundColor: shareColor(assignee, palette) }]} />
-              <Type style={styles.name}>{label}</Type>
-              <View style={styles.grow}>
-                <Badges badges={badgesOf(assignee, names)} size={22} palette={palette} />
+            <View key={assignee} testID="recap-row" accessible style={styles.person}>
+              <View style={styles.line}>
+                {assignee !== 'none' && (
+                  <Badges badges={badgesOf(assignee, names)} size={24} palette={palette} />
+                )}
+                <Type style={styles.grow}>{label}</Type>
+                <Type variant="title">{count}</Type>
               </View>
-              <Type variant="title">{count}</Type>
+              <View style={styles.track}>
+                <View
+                  style={[
+                    styles.share,
+                    {
+                      width: `${(100 * count) / total}%`,
+                      backgroundColor: shareColor(assignee, palette),
+                    },
+                  ]}
+                />
+              </View>
             </View>
           ))}
         </View>

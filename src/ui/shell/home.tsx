@@ -18,7 +18,7 @@ function FailureBanner(): ReactNode {
     if (saveFailure !== null) return strings.storage.saveFailed(saveFailure);
     return reminderFailure === null ? null : strings.reminders.failed(reminderFailure);
   });
-  return text && <Banner isWarning text={text} />;
+  return text && <Banner text={text} />;
 }
 
 function Screens(): ReactNode {

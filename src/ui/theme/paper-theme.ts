@@ -13,7 +13,8 @@ export function paperTheme(scheme: Scheme): MD3Theme {
   return {
     ...base,
     roundness: 3,
-    animation: { scale: 0.6 },
+    // Menus, dialogs and notices appear at once. Only rows move.
+    animation: { scale: 0 },
     fonts: {
       ...Object.fromEntries(fonts),
       labelLarge: { ...TYPE.label, fontFamily: 'System', letterSpacing: 0 },

@@ -9,6 +9,8 @@ export const TARGET = 44;
 export const GUTTER = 16;
 export const RADIUS = 14;
 export const COLUMN_WIDTH = 600;
+/** The text scale past which a line has no room for extras. */
+export const LARGE_TEXT = 1.15;
 
 function font(size: number, height: number, fontWeight: TextStyle['fontWeight']): TextStyle {
   return { fontSize: size * ownTextScale, lineHeight: height * ownTextScale, fontWeight };

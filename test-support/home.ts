@@ -1,0 +1,73 @@
+import { momentOf } from '../src/core/calendar';
+import { decide } from '../src/core/commands/decide';
+import { tasksOf, WritableHousehold } from '../src/core/household';
+import { listOrder } from '../src/core/order';
+import { plannedReminders } from '../src/core/reminders/plan';
+import { asOf } from '../src/core/repeats';
+import { takeSnapshot } from '../src/core/widget/take-snapshot';
+
+export const US = { tag: 'en-US', hour24: true, firstWeekday: 0 };
+export const DAILY = { kind: 'daily', every: 1 } as const;
+export const everyDays = (every) => ({ kind: 'daily', every });
+export const weekly = (weekdays, every = 1) => ({ kind: 'weekly', every, weekdays });
+export const monthly = (dayOfMonth, every = 1) => ({ kind: 'monthly', every, dayOfMonth });
+
+/** A wall-clock time such as '2027-01-06 09:00', in the zone that the tests run in. */
+export const at = (time) => (typeof time === 'number' ? time : +new Date(time.replace(' ', 'T')));
+
+/** Sam and Kai's household on the core alone, with a clock that the test moves. */
+export class Home {
+  household = new WritableHousehold();
+  ids = 0;
+
+  constructor(time = '2027-01-06 09:00', names = { nameA: 'Sam', nameB: 'Kai' }) {
+    this.goTo(time);
+    this.do({ type: 'onboard', ...names });
+  }
+
+  goTo(time) {
+    this.now = at(time);
+    this.today = momentOf(this.now).day;
+    return this;
+  }
+
+  do(command) {
+    const { household, now, today } = this;
+    const decision = decide(command, { household, now, today, newId: () => `id-${++this.ids}` });
+    decision.writes.forEach((write) => household.apply(write));
+    return decision;
+  }
+
+  get listId() {
+    return this.household.settings.activeListId;
+  }
+
+  add(title, edit = {}) {
+    const [{ id }] = this.do({ type: 'addTasks', listId: this.listId, tasks: [{ title }] }).writes;
+    this.edit(id, edit);
+    return id;
+  }
+
+  edit = (taskId, edit) => this.do({ type: 'editTask', taskId, edit });
+  set = (edit) => this.do({ type: 'editSettings', edit });
+  tick = (taskId) => this.do({ type: 'setDone', taskId, done: true });
+  untick = (taskId) => this.do({ type: 'setDone', taskId, done: false });
+  task = (id) => asOf(this.household.tasks.get(id), this.today);
+  events = () => [...this.household.events.values()];
+  plan = () => plannedReminders(this.household, this.now, US);
+  titles = () => this.rows().map((task) => task.title);
+  snapshot = () => takeSnapshot(this.household, this.rows(), momentOf(this.now), US);
+
+  rows() {
+    const tasks = tasksOf(this.household, this.listId).map((task) => asOf(task, this.today));
+    return tasks.sort(listOrder(this.household.settings.sortMode));
+  }
+}
+
+/** The writes that make a household from nothing. */
+export function writesOf({ settings, lists, tasks, events }) {
+  const rows = Object.entries({ lists, tasks, events }).flatMap(([table, map]) =>
+    [...map].map(([id, row]) => ({ table, id, row })),
+  );
+  return [{ table: 'settings', row: settings }, ...rows];
+}
