@@ -19,6 +19,8 @@ export const at = (time) => (typeof time === 'number' ? time : +new Date(time.re
 export class Home {
   household = new WritableHousehold();
   ids = 0;
+  /** As long as a real id, so that sizes are real. */
+  newId = () => `00000000-0000-4000-8000-${String(++this.ids).padStart(12, '0')}`;
 
   constructor(time = '2027-01-06 09:00', names = { nameA: 'Sam', nameB: 'Kai' }) {
     this.goTo(time);
@@ -33,7 +35,7 @@ export class Home {
 
   do(command) {
     const { household, now, today } = this;
-    const decision = decide(command, { household, now, today, newId: () => `id-${++this.ids}` });
+    const decision = decide(command, { household, now, today, newId: this.newId });
     decision.writes.forEach((write) => household.apply(write));
     return decision;
   }

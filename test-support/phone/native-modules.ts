@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { renameSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { sqliteModule } from './sqlite';
+
+const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const constants = (values) => ({ getConstants: () => values });
+
+/** React Native's native modules, and those of the libraries built on it. */
+export function turboModules(phone, runtime) {
+  const note = (name, answer) => async (...given) => {
+    phone.calls.push([name, ...given]);
+    return answer;
+  };
+  const { consent } = phone;
+  const consentInfo = async () => ({ ...consent.info });
+  return {
+    PlatformConstants: constants({ Version: 35, osVersion: '17.0', reactNativeVersion: { major: 0, minor: 86, patch: 3 } }),
+    DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
+    SourceCode: constants({ scriptURL: 'file:///index.bundle' }),
+    AppState: constants({ initialAppState: runtime.isHeadless ? 'background' : 'active' }),
+    Appearance: { getColorScheme: () => 'light' },
+    AccessibilityInfo: { isReduceMotionEnabled: (answer) => answer(phone.reducesMotion) },
+    AccessibilityManager: { getCurrentReduceMotionState: (answer) => answer(phone.reducesMotion) },
+    ExceptionsManager: { reportException: (error) => phone.errors.push(error.message) },
+    HeadlessJsTaskSupport: { notifyTaskFinished: (id) => runtime.tasks.get(id)() },
+    IntentAndroid: { getInitialURL: async () => phone.launchUrl },
+    LinkingManager: { getInitialURL: async () => phone.launchUrl, openSettings: note('openSettings') },
+    NativeMicrotasksCxx: { queueMicrotask },
+    NativePerformanceCxx: { now: () => performance.now() },
+    NativeDOMCxx: { measureInWindow: (_node, done) => done(0, 0, 100, 44), getParentNode: () => null },
+    EXDevLauncher: null,
+    ExpoGo: null,
+    ExpoUpdates: null,
+    NativeUnimoduleProxy: null,
+    ShareModule: { share: note('shareText', {}) },
+    ActionSheetManager: {
+      showShareActionSheetWithOptions: (content, _fail, done) => note('shareText')(content).then(() => done(true)),
+    },
+    RNCSafeAreaContext: constants({
+      initialWindowMetrics: { frame: { x: 0, y: 0, ...WINDOW }, insets: { top: 47, bottom: 34, left: 0, right: 0 } },
+    }),
+    RNViewShot: { captureRef: note('capture', phone.os === 'ios' ? '/tmp/card.png' : 'file:///tmp/card.png') },
+    NotifeeApiModule: phone.notifications.module(),
+    AndroidWidget: {
+      getWidgetInfo: async (widgetName) => phone.androidWidgets.map((size) => ({ ...size, widgetName })),
+      drawWidgetById(trees, _name, id) {
+        phone.drawn.set(id, trees);
+        phone.onDraw?.();
+      },
+    },
+    RNGoogleMobileAdsModule: { ...constants({}), initialize: note('startAds', []) },
+    RNGoogleMobileAdsConsentModule: {
+      requestInfoUpdate: () => consent.update(),
+      loadAndShowConsentFormIfRequired: consentInfo,
+      showPrivacyOptionsForm: note('privacyForm'),
+      getConsentInfo: consentInfo,
+      getGdprApplies: async () => consent.purposes !== null,
+      getPurposeConsents: async () => consent.purposes,
+    },
+  };
+}
+
+export function expoModules(phone, runtime) {
+  class FileSystemDirectory {
+    constructor(uri) {
+      this.path = fileURLToPath(uri);
+    }
+    validatePath() {}
+    rename(name) {
+      renameSync(this.path, path.join(path.dirname(this.path), name));
+    }
+  }
+  const manifest = { name: 'Chores', slug: 'chores', scheme: 'choresfortwo', extra: {} };
+  return {
+    ExpoSQLite: sqliteModule({ folder: phone.folder, opened: runtime.databases, before: (sql) => runtime.beforeSql(sql) }),
+    ExpoCrypto: { randomUUID },
+    ExpoLocalization: {
+      getLocales: () => [{ languageTag: 'en-US' }],
+      getCalendars: () => [{ timeZone: process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 }],
+    },
+    ExpoWidgets: phone.extension.module(),
+    ExponentConstants: { manifest: phone.os === 'ios' ? manifest : JSON.stringify(manifest), executionEnvironment: 'bare' },
+    ExpoLinking: { getLinkingURL: () => phone.launchUrl },
+    ExpoHaptics: { impactAsync: async () => void phone.calls.push(['haptic']) },
+    ExpoSharing: { shareAsync: async (...given) => void phone.calls.push(['shareFile', ...given]) },
+    ExpoSplashScreen: { hide: () => phone.calls.push(['hideSplash']) },
+    FileSystem: { FileSystemDirectory, FileSystemFile: class {} },
+    ExpoGo: null,
+    ExpoUpdates: null,
+  };
+}

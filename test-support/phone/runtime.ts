@@ -1,0 +1,114 @@
+import { EventEmitter } from 'node:events';
+import vm from 'node:vm';
+import { appBundle } from './build';
+import { contextOn } from './clock';
+import { expoModules, turboModules } from './native-modules';
+import { Screen } from './screen';
+
+const scripts = {};
+
+/** Whatever a test has no use for does nothing. */
+function withNoOps(module) {
+  const fallback = (name) => (name === 'getConstants' ? () => ({}) : function noOp() {});
+  const get = (target, name) =>
+    name in target || typeof name === 'symbol' || name === 'then' ? target[name] : fallback(name);
+  return module && new Proxy(module, { get });
+}
+
+const modulesFrom = (known) =>
+  new Proxy({}, { get: (made, name) => (made[name] ??= withNoOps(name in known ? known[name] : {})) });
+
+/** One life of the app's process: the exported bundle, whole, over faked native modules. */
+export class Runtime {
+  screen = new Screen();
+  tasks = new Map();
+  databases = [];
+  timers = new Set();
+  /** The modules that have run: their source, and what they export. */
+  loaded = [];
+  callable = {};
+
+  constructor(phone, { isHeadless }) {
+    Object.assign(this, { phone, isHeadless });
+    const context = (this.context = contextOn(phone));
+    const timer = (start) => (run, delay, ...given) => {
+      const handle = start(() => this.isDead || run(...given), delay);
+      this.timers.add(handle);
+      return handle;
+    };
+    const turbo = modulesFrom(turboModules(phone, this));
+    Object.assign(context, {
+      RN$Bridgeless: true,
+      RN$registerCallableModule: (name, get) => (this.callable[name] = get),
+      RN$handleException: (error) => phone.errors.push(error.stack ?? String(error)),
+      __nativeComponentRegistry__hasComponent: () => true,
+      nativeModuleProxy: turbo,
+      nativeFabricUIManager: withNoOps(this.screen.manager()),
+      nativeLoggingHook: (text, level) => level > 2 && phone.errors.push(text),
+      setTimeout: timer(setTimeout),
+      setInterval: timer(setInterval),
+      clearTimeout,
+      clearInterval,
+      requestAnimationFrame: (run) => timer(setTimeout)(run, 0),
+      cancelAnimationFrame: clearTimeout,
+      TextEncoder,
+      expo: {
+        modules: modulesFrom(expoModules(phone, this)),
+        EventEmitter,
+        NativeModule: class {},
+        SharedObject: class {},
+        SharedRef: class {},
+        getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
+        reloadAppAsync: async () => void phone.calls.push(['reload']),
+      },
+    });
+    this.watchModules();
+    (scripts[phone.os] ??= new vm.Script(appBundle(phone.os))).runInContext(context);
+  }
+
+  watchModules() {
+    let define;
+    const get = () => (factory, id, dependencies) => {
+      const watched = (...given) => {
+        this.loaded.push({ factory, module: given[4] });
+        factory(...given);
+      };
+      define(watched, id, dependencies);
+    };
+    Object.defineProperty(this.context, '__d', { get, set: (given) => (define = given) });
+  }
+
+  hasRun = (text) => this.loaded.some(({ factory }) => String(factory).includes(text));
+
+  engine() {
+    const { module } = this.loaded.find(({ module }) => Object.hasOwn(Object(module.exports), 'openEngine'));
+    return module.exports.openEngine();
+  }
+
+  emit = (...event) => this.callable.RCTDeviceEventEmitter().emit(...event);
+
+  /** Resolves when the task has finished, or the process has died. */
+  headlessTask(name, data) {
+    return new Promise((resolve) => {
+      const id = this.tasks.size + 1;
+      this.tasks.set(id, resolve);
+      this.context.RN$AppRegistry.startHeadlessTask(id, name, data);
+    });
+  }
+
+  showScreens() {
+    this.context.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
+  }
+
+  async beforeSql(sql) {
+    this.phone.beforeSql?.(sql);
+    if (this.isDead) await new Promise(() => {});
+  }
+
+  kill() {
+    this.isDead = true;
+    this.timers.forEach(clearTimeout);
+    this.databases.forEach((db) => db.close());
+    this.tasks.forEach((finish) => finish());
+  }
+}
