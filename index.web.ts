@@ -1,3 +1,4 @@
+import './src/boot/early-start';
 import 'expo-router/entry';
 import { install } from './src/boot/install';
 

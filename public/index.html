@@ -37,6 +37,7 @@
       }
       [data-testid='task-row'] {
         touch-action: pan-y;
+        contain: content;
       }
     </style>
   </head>

@@ -5,8 +5,11 @@ export function parseJson<Schema extends v.GenericSchema>(
   schema: Schema,
   json: string | null | undefined,
 ): v.InferOutput<Schema> | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema as v.GenericSchema), json);
-  return result.success ? result.output : null;
+  try {
+    return v.parse(schema, JSON.parse(json ?? ''));
+  } catch {
+    return null;
+  }
 }
 
 /** JSON without the nulls, which the schemas put back. */

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { PanResponder, StyleSheet, View } from 'react-native';
+import { PanResponder, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../parts/icon';
 import { themed, usePalette } from '../theme/theme';
 
@@ -20,11 +20,12 @@ const useStyles = themed((palette) => ({
 
 interface SwipeProps {
   onDelete(): void;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A swipe to either side deletes; a short one springs back. */
-export function SwipeToDelete({ onDelete, children }: SwipeProps): ReactNode {
+export function SwipeToDelete({ onDelete, style, children }: SwipeProps): ReactNode {
   const styles = useStyles();
   const { raised } = usePalette();
   const [offset, setOffset] = useState(0);
@@ -49,7 +50,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeProps): ReactNode {
           <Icon name="trash" color={raised} />
         </View>
       )}
-      <View style={[styles.front, offset !== 0 && { transform: [{ translateX: offset }] }]}>
+      <View style={[style, offset !== 0 && styles.front, offset !== 0 && { transform: [{ translateX: offset }] }]}>
         {children}
       </View>
     </View>

@@ -12,7 +12,8 @@ import { WidgetHint } from './widget-hint';
 
 const useStyles = themed((palette) => ({
   list: { flex: 1, marginHorizontal: GUTTER, marginBottom: 4, borderRadius: RADIUS },
-  rows: { borderRadius: RADIUS, overflow: 'hidden', backgroundColor: palette.raised },
+  // The first row's rule falls outside the list.
+  rows: { marginTop: -1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: palette.raised },
 }));
 
 /** Without this untyped flag, FlatList renders every cell again whenever it renders. */
@@ -64,7 +65,7 @@ export function TaskList({ rows, added }: TaskListProps): ReactNode {
         }}
         initialNumToRender={Math.ceil(window.height / 56)}
         ListFooterComponent={WidgetHint}
-        windowSize={3}
+        windowSize={2}
         {...KEEPS_CELLS}
         keyboardShouldPersistTaps="handled"
         style={styles.list}

@@ -17,14 +17,7 @@ import type { RowActions } from './use-row-actions';
 
 const useStyles = themed((palette) => ({
   row: { flexDirection: 'row', userSelect: 'none' },
-  rule: {
-    position: 'absolute',
-    top: -1,
-    left: CHECK_WIDTH,
-    right: 0,
-    height: 1,
-    backgroundColor: palette.line,
-  },
+  ruled: { borderTopWidth: 1, borderColor: palette.line },
   check: { width: CHECK_WIDTH, alignItems: 'center', justifyContent: 'center' },
   box: {
     width: 24,
@@ -91,9 +84,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
   const view = rowView(task, settings, now, locale);
 
   return (
-    <SwipeToDelete onDelete={() => actions.remove(task)}>
-      <View style={[styles.row, { height: rowHeight(task, room) }]}>
-        <View style={styles.rule} />
+    <SwipeToDelete onDelete={() => actions.remove(task)} style={[styles.row, { height: rowHeight(task, room) }]}>
         <Touch
           role="checkbox"
           aria-checked={view.done}
@@ -107,7 +98,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
             {view.done && <Icon name="check" size={16} weight={3} color={palette.onAccent} />}
           </View>
         </Touch>
-        <Touch onPress={() => actions.edit(task)} style={styles.words}>
+        <Touch onPress={() => actions.edit(task)} style={[styles.words, styles.ruled]}>
           <Type
             tone={view.done ? 'muted' : 'ink'}
             numberOfLines={titleLines(task, room)}
@@ -121,7 +112,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
           ref={assignButton}
           aria-label={strings.row.assign(task.title, assigneeLabel(task.assignee, settings))}
           onPress={() => actions.assign(task, assignButton.current)}
-          style={[styles.assign, task.assignee === 'both' && styles.both]}
+          style={[styles.assign, styles.ruled, task.assignee === 'both' && styles.both]}
         >
           {view.badges.length > 0 ? (
             <Badges badges={view.badges} size={26} palette={palette} />
@@ -131,7 +122,6 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
             </View>
           )}
         </Touch>
-      </View>
-    </SwipeToDelete>
+      </SwipeToDelete>
   );
 });

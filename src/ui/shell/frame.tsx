@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { KeyboardAvoidingView, useColorScheme, View } from 'react-native';
-import { Portal, ThemeProvider } from 'react-native-paper';
+import { Portal, ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PALETTES } from '../../core/palette';
 import { paperTheme } from '../theme/paper-theme';
@@ -12,7 +12,9 @@ const FILL = { flex: 1 };
 /** The theme, and the room that is clear of the system's bars and the keyboard. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = useMemo(() => paperTheme(scheme), [scheme]);
+  // Paper's default, taken this way because importing it by name would load all of Paper.
+  const base = useTheme();
+  const theme = useMemo(() => paperTheme(base, scheme), [base, scheme]);
   return (
     <SchemeContext value={scheme}>
       <ThemeProvider theme={theme}>

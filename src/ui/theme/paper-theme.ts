@@ -1,9 +1,8 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
 import { PALETTES, type Scheme } from '../../core/palette';
 import { TYPE } from './theme';
 
-export function paperTheme(scheme: Scheme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
+export function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
   const palette = PALETTES[scheme];
   const { raised } = palette;
   const fonts = Object.entries(base.fonts).map(([name, font]) => [
@@ -12,6 +11,7 @@ export function paperTheme(scheme: Scheme): MD3Theme {
   ]);
   return {
     ...base,
+    dark: scheme === 'dark',
     roundness: 3,
     // Menus, dialogs and notices appear at once. Only rows move.
     animation: { scale: 0 },
