@@ -26,7 +26,9 @@ export async function writeDatabase(file, household) {
   connection.db.transaction(() => {
     for (const write of writesOf(household)) {
       const values = [rowIdOf(write), ...Object.values(encode(write))];
-      connection.db.prepare(`INSERT INTO ${write.table} VALUES (${values.map(() => '?')})`).run(values);
+      connection.db
+        .prepare(`INSERT INTO ${write.table} VALUES (${values.map(() => '?')})`)
+        .run(values);
     }
   })();
   await connection.close();

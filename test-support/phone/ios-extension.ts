@@ -27,7 +27,8 @@ export class IosExtension {
   module() {
     const setLayout = (layout) => (this.layout = layout);
     const updateTimeline = (entries) => (this.timeline = storable(entries));
-    const getTimeline = async () => this.timeline.map((entry) => ({ ...entry, props: this.props() }));
+    const getTimeline = async () =>
+      this.timeline.map((entry) => ({ ...entry, props: this.props() }));
     return {
       Widget: function Widget(_name, layout) {
         setLayout(layout);
@@ -46,14 +47,22 @@ export class IosExtension {
 
   call(name, environment) {
     if (!this.context) this.restart();
-    const defaults = { widgetFamily: 'systemLarge', colorScheme: 'light', timestamp: this.phone.now };
+    const defaults = {
+      widgetFamily: 'systemLarge',
+      colorScheme: 'light',
+      timestamp: this.phone.now,
+    };
     return copy(this.context[name](this.props(), { ...defaults, ...environment }));
   }
 
   render = (environment) => this.call('__expoWidgetRender', environment);
 
   press(target, environment) {
-    const result = this.call('__expoWidgetHandlePress', { ...environment, target, pressed: target });
+    const result = this.call('__expoWidgetHandlePress', {
+      ...environment,
+      target,
+      pressed: target,
+    });
     this.pressed = storable({ ...this.pressed, ...result });
     this.phone.notifications.remove(result.endedReminders ?? []);
   }

@@ -9,14 +9,20 @@ const constants = (values) => ({ getConstants: () => values });
 
 /** React Native's native modules, and those of the libraries built on it. */
 export function turboModules(phone, runtime) {
-  const note = (name, answer) => async (...given) => {
-    phone.calls.push([name, ...given]);
-    return answer;
-  };
+  const note =
+    (name, answer) =>
+    async (...given) => {
+      phone.calls.push([name, ...given]);
+      return answer;
+    };
   const { consent } = phone;
   const consentInfo = async () => ({ ...consent.info });
   return {
-    PlatformConstants: constants({ Version: 35, osVersion: '17.0', reactNativeVersion: { major: 0, minor: 86, patch: 3 } }),
+    PlatformConstants: constants({
+      Version: 35,
+      osVersion: '17.0',
+      reactNativeVersion: { major: 0, minor: 86, patch: 3 },
+    }),
     DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
     SourceCode: constants({ scriptURL: 'file:///index.bundle' }),
     AppState: constants({ initialAppState: runtime.isHeadless ? 'background' : 'active' }),
@@ -26,25 +32,38 @@ export function turboModules(phone, runtime) {
     ExceptionsManager: { reportException: (error) => phone.errors.push(error.message) },
     HeadlessJsTaskSupport: { notifyTaskFinished: (id) => runtime.tasks.get(id)() },
     IntentAndroid: { getInitialURL: async () => phone.launchUrl },
-    LinkingManager: { getInitialURL: async () => phone.launchUrl, openSettings: note('openSettings') },
+    LinkingManager: {
+      getInitialURL: async () => phone.launchUrl,
+      openSettings: note('openSettings'),
+    },
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now() },
-    NativeDOMCxx: { measureInWindow: (_node, done) => done(0, 0, 100, 44), getParentNode: () => null },
+    NativeDOMCxx: {
+      measureInWindow: (_node, done) => done(0, 0, 100, 44),
+      getParentNode: () => null,
+    },
     EXDevLauncher: null,
     ExpoGo: null,
     ExpoUpdates: null,
     NativeUnimoduleProxy: null,
     ShareModule: { share: note('shareText', {}) },
     ActionSheetManager: {
-      showShareActionSheetWithOptions: (content, _fail, done) => note('shareText')(content).then(() => done(true)),
+      showShareActionSheetWithOptions: (content, _fail, done) =>
+        note('shareText')(content).then(() => done(true)),
     },
     RNCSafeAreaContext: constants({
-      initialWindowMetrics: { frame: { x: 0, y: 0, ...WINDOW }, insets: { top: 47, bottom: 34, left: 0, right: 0 } },
+      initialWindowMetrics: {
+        frame: { x: 0, y: 0, ...WINDOW },
+        insets: { top: 47, bottom: 34, left: 0, right: 0 },
+      },
     }),
-    RNViewShot: { captureRef: note('capture', phone.os === 'ios' ? '/tmp/card.png' : 'file:///tmp/card.png') },
+    RNViewShot: {
+      captureRef: note('capture', phone.os === 'ios' ? '/tmp/card.png' : 'file:///tmp/card.png'),
+    },
     NotifeeApiModule: phone.notifications.module(),
     AndroidWidget: {
-      getWidgetInfo: async (widgetName) => phone.androidWidgets.map((size) => ({ ...size, widgetName })),
+      getWidgetInfo: async (widgetName) =>
+        phone.androidWidgets.map((size) => ({ ...size, widgetName })),
       drawWidgetById(trees, _name, id) {
         phone.drawn.set(id, trees);
         phone.onDraw?.();
@@ -74,14 +93,23 @@ export function expoModules(phone, runtime) {
   }
   const manifest = { name: 'Chores', slug: 'chores', scheme: 'choresfortwo', extra: {} };
   return {
-    ExpoSQLite: sqliteModule({ folder: phone.folder, opened: runtime.databases, before: (sql) => runtime.beforeSql(sql) }),
+    ExpoSQLite: sqliteModule({
+      folder: phone.folder,
+      opened: runtime.databases,
+      before: (sql) => runtime.beforeSql(sql),
+    }),
     ExpoCrypto: { randomUUID },
     ExpoLocalization: {
       getLocales: () => [{ languageTag: 'en-US' }],
-      getCalendars: () => [{ timeZone: process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 }],
+      getCalendars: () => [
+        { timeZone: process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 },
+      ],
     },
     ExpoWidgets: phone.extension.module(),
-    ExponentConstants: { manifest: phone.os === 'ios' ? manifest : JSON.stringify(manifest), executionEnvironment: 'bare' },
+    ExponentConstants: {
+      manifest: phone.os === 'ios' ? manifest : JSON.stringify(manifest),
+      executionEnvironment: 'bare',
+    },
     ExpoLinking: { getLinkingURL: () => phone.launchUrl },
     ExpoHaptics: { impactAsync: async () => void phone.calls.push(['haptic']) },
     ExpoSharing: { shareAsync: async (...given) => void phone.calls.push(['shareFile', ...given]) },

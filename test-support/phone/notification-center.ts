@@ -25,7 +25,8 @@ export class NotificationCenter {
     }
   }
 
-  times = () => [...this.pending.values()].map(({ trigger }) => trigger.timestamp).sort((a, b) => a - b);
+  times = () =>
+    [...this.pending.values()].map(({ trigger }) => trigger.timestamp).sort((a, b) => a - b);
 
   /** react-native-notify-kit's native half. */
   module() {

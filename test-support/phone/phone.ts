@@ -103,7 +103,13 @@ export class Phone {
     if (this.os === 'ios') return async () => this.extension.press(target);
     const clickActionData = JSON.stringify({ ...target.clickActionData, tappedAt: this.now });
     const { clickAction } = target;
-    return () => this.widgetTask({ ...this.androidWidgets[0], widgetAction: 'WIDGET_CLICK', clickAction, clickActionData });
+    return () =>
+      this.widgetTask({
+        ...this.androidWidgets[0],
+        widgetAction: 'WIDGET_CLICK',
+        clickAction,
+        clickActionData,
+      });
   }
 
   tapWidget(title) {
@@ -114,7 +120,10 @@ export class Phone {
   /** Presses a notification in the shade, or one of its actions, with no screen in view. */
   async pressNotification(id, action = 'default') {
     const { notification } = this.notifications.shade.get(id);
-    const event = { type: action === 'default' ? 1 : 2, detail: { notification, pressAction: { id: action } } };
+    const event = {
+      type: action === 'default' ? 1 : 2,
+      detail: { notification, pressAction: { id: action } },
+    };
     this.notifications.shade.delete(id);
     if (this.os === 'android') return this.process().headlessTask(NOTIFICATION_EVENT, event);
     this.process().emit(BACKGROUND_EVENT, event);

@@ -16,7 +16,10 @@ function withNoOps(module) {
 }
 
 const modulesFrom = (known) =>
-  new Proxy({}, { get: (made, name) => (made[name] ??= withNoOps(name in known ? known[name] : {})) });
+  new Proxy(
+    {},
+    { get: (made, name) => (made[name] ??= withNoOps(name in known ? known[name] : {})) },
+  );
 
 /** One life of the app's process: the exported bundle, whole, over faked native modules. */
 export class Runtime {
@@ -31,11 +34,13 @@ export class Runtime {
   constructor(phone, { isHeadless }) {
     Object.assign(this, { phone, isHeadless });
     const context = (this.context = contextOn(phone));
-    const timer = (start) => (run, delay, ...given) => {
-      const handle = start(() => this.isDead || run(...given), delay);
-      this.timers.add(handle);
-      return handle;
-    };
+    const timer =
+      (start) =>
+      (run, delay, ...given) => {
+        const handle = start(() => this.isDead || run(...given), delay);
+        this.timers.add(handle);
+        return handle;
+      };
     const turbo = modulesFrom(turboModules(phone, this));
     Object.assign(context, {
       RN$Bridgeless: true,
@@ -81,7 +86,9 @@ export class Runtime {
   hasRun = (text) => this.loaded.some(({ factory }) => String(factory).includes(text));
 
   engine() {
-    const { module } = this.loaded.find(({ module }) => Object.hasOwn(Object(module.exports), 'openEngine'));
+    const { module } = this.loaded.find(({ module }) =>
+      Object.hasOwn(Object(module.exports), 'openEngine'),
+    );
     return module.exports.openEngine();
   }
 
@@ -97,7 +104,11 @@ export class Runtime {
   }
 
   showScreens() {
-    this.context.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
+    this.context.RN$AppRegistry.runApplication('main', {
+      rootTag: 1,
+      initialProps: {},
+      fabric: true,
+    });
   }
 
   async beforeSql(sql) {

@@ -5,9 +5,19 @@ export class Screen {
   laidOut = new Set();
 
   manager() {
-    const clone = (node, props, children) => ({ ...node, props: { ...node.props, ...props }, children });
+    const clone = (node, props, children) => ({
+      ...node,
+      props: { ...node.props, ...props },
+      children,
+    });
     return {
-      createNode: (tag, type, _root, props, handle) => ({ tag, type, props: { ...props }, handle, children: [] }),
+      createNode: (tag, type, _root, props, handle) => ({
+        tag,
+        type,
+        props: { ...props },
+        handle,
+        children: [],
+      }),
       cloneNodeWithNewProps: (node, props) => clone(node, props, node.children),
       cloneNodeWithNewChildren: (node) => clone(node, {}, []),
       cloneNodeWithNewChildrenAndProps: (node, props) => clone(node, props, []),
@@ -15,9 +25,9 @@ export class Screen {
       createChildSet: () => [],
       appendChildToSet: (set, child) => set.push(child),
       completeRoot: (_root, children) => {
- this.roots = children;
- setImmediate(() => this.layOut());
- },
+        this.roots = children;
+        setImmediate(() => this.layOut());
+      },
       registerEventHandler: (handler) => (this.dispatch = handler),
       dispatchCommand: (node, name) => this.commands.push([node.props.accessibilityLabel, name]),
       configureNextLayoutAnimation: () => this.commands.push([null, 'animate']),
@@ -33,7 +43,8 @@ export class Screen {
     const insets = { top: 47, bottom: 34, left: 0, right: 0 };
     for (const node of this.all().filter(({ tag }) => !this.laidOut.has(tag))) {
       this.laidOut.add(node.tag);
-      if (node.type === 'RNCSafeAreaProvider') this.send(node, 'topInsetsChange', { frame, insets });
+      if (node.type === 'RNCSafeAreaProvider')
+        this.send(node, 'topInsetsChange', { frame, insets });
       else if (node.props.onLayout) this.send(node, 'topLayout', { layout: frame });
     }
   }
@@ -42,15 +53,24 @@ export class Screen {
     return nodes.flatMap((node) => [node, ...this.all(node.children)]);
   }
 
-  textOf = (node) => this.all([node]).map(({ type, props }) => (type === 'RCTRawText' ? props.text : '')).join('');
-  texts = () => this.all().filter(({ type }) => type === 'RCTText').map(this.textOf);
+  textOf = (node) =>
+    this.all([node])
+      .map(({ type, props }) => (type === 'RCTRawText' ? props.text : ''))
+      .join('');
+  texts = () =>
+    this.all()
+      .filter(({ type }) => type === 'RCTText')
+      .map(this.textOf);
   ofType = (pattern) => this.all().filter(({ type }) => pattern.test(type));
 
   /** The topmost control whose name is, or begins with, the given one. */
   control(name) {
-    const controls = this.all().filter(({ type, props }) => props.accessible || /TextInput/.test(type));
+    const controls = this.all().filter(
+      ({ type, props }) => props.accessible || /TextInput/.test(type),
+    );
     const nameOf = (node) => node.props.accessibilityLabel ?? this.textOf(node);
-    const named = (test) => controls.findLast((node) => node.type !== 'RCTText' && test(nameOf(node)));
+    const named = (test) =>
+      controls.findLast((node) => node.type !== 'RCTText' && test(nameOf(node)));
     const found = named((label) => label === name) ?? named((label) => label.startsWith(name));
     if (!found) throw new Error(`No “${name}” among: ${controls.map(nameOf).join(' | ')}`);
     return found;

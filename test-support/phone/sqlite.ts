@@ -33,6 +33,7 @@ export function sqliteModule({ folder, before, opened }) {
     NativeDatabase,
     NativeStatement,
     defaultDatabaseDirectory: path.join(folder, 'SQLite'),
-    ensureDatabasePathExistsAsync: async (file) => mkdirSync(path.dirname(file), { recursive: true }),
+    ensureDatabasePathExistsAsync: async (file) =>
+      mkdirSync(path.dirname(file), { recursive: true }),
   };
 }

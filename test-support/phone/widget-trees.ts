@@ -1,5 +1,10 @@
 function nodesOf(node, childrenOf) {
-  return [node, ...[childrenOf(node) ?? []].flat().flatMap((child) => (child ? nodesOf(child, childrenOf) : []))];
+  return [
+    node,
+    ...[childrenOf(node) ?? []]
+      .flat()
+      .flatMap((child) => (child ? nodesOf(child, childrenOf) : [])),
+  ];
 }
 
 function box(label, target) {
@@ -13,7 +18,9 @@ export function readAndroidWidget(tree) {
   return {
     nodes,
     texts: props.map(({ text }) => text).filter(Boolean),
-    boxes: props.filter((p) => p.clickAction === 'SET_DONE').map((p) => box(p.accessibilityLabel, p)),
+    boxes: props
+      .filter((p) => p.clickAction === 'SET_DONE')
+      .map((p) => box(p.accessibilityLabel, p)),
     links: props.map((p) => p.clickActionData?.uri).filter(Boolean),
   };
 }
@@ -23,11 +30,15 @@ export function readIosWidget(tree) {
   const under = (node) => nodesOf(node, ({ props }) => props.children);
   const nodes = under(tree);
   const labelOf = (button) =>
-    under(button).flatMap(({ props }) => props.modifiers ?? []).find(({ $type }) => $type === 'accessibilityLabel').label;
+    under(button)
+      .flatMap(({ props }) => props.modifiers ?? [])
+      .find(({ $type }) => $type === 'accessibilityLabel').label;
   return {
     nodes,
     texts: nodes.map(({ props }) => props.text).filter(Boolean),
-    boxes: nodes.filter(({ type }) => type === 'Button').map((node) => box(labelOf(node), node.props.target)),
+    boxes: nodes
+      .filter(({ type }) => type === 'Button')
+      .map((node) => box(labelOf(node), node.props.target)),
     links: nodes.map(({ props }) => props.destination).filter(Boolean),
   };
 }

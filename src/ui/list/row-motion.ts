@@ -8,5 +8,5 @@ AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
 /** Lets the rows that the next change moves glide to their places. */
 export function animateNextMove(): void {
   if (isMotionReduced) return;
-  LayoutAnimation.configureNext({ duration: 220, update: { type: 'easeOut' } });
+  LayoutAnimation.configureNext({ duration: 200, update: { type: 'easeOut' } });
 }

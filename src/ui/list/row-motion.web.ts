@@ -1,6 +1,6 @@
 import type * as Twin from './row-motion';
 
-const GLIDE = { duration: 220, easing: 'ease-out' };
+const GLIDE = { duration: 160, easing: 'ease-out' };
 
 function rowTops(): Map<Element, number> {
   const rows = document.querySelectorAll('[data-testid="task-row"]');

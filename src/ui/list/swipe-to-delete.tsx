@@ -50,7 +50,13 @@ export function SwipeToDelete({ onDelete, style, children }: SwipeProps): ReactN
           <Icon name="trash" color={raised} />
         </View>
       )}
-      <View style={[style, offset !== 0 && styles.front, offset !== 0 && { transform: [{ translateX: offset }] }]}>
+      <View
+        style={[
+          style,
+          offset !== 0 && styles.front,
+          offset !== 0 && { transform: [{ translateX: offset }] },
+        ]}
+      >
         {children}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, useWindowDimensions, type ListRenderItem } from 'react-native';
+import { FlatList, Platform, useWindowDimensions, type ListRenderItem } from 'react-native';
 import type { Task } from '../../core/model';
+import { firstIndexWhere } from '../../core/order';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
 import { useTextScale } from '../theme/text-scale';
@@ -13,11 +14,22 @@ import { WidgetHint } from './widget-hint';
 const useStyles = themed((palette) => ({
   list: { flex: 1, marginHorizontal: GUTTER, marginBottom: 4, borderRadius: RADIUS },
   // The first row's rule falls outside the list.
-  rows: { marginTop: -1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: palette.raised },
+  rows: {
+    marginTop: -1,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: palette.raised,
+  },
 }));
+
+/** The least that the chips, the sort bar and the entry field take from the window. */
+const CHROME_HEIGHT = 160;
 
 /** Without this untyped flag, FlatList renders every cell again whenever it renders. */
 const KEEPS_CELLS = { strictMode: true };
+
+/** A phone scrolls ahead of its JavaScript, so it needs more rows ready. */
+const SCREENS_DRAWN = Platform.select({ web: 2, default: 5 });
 
 const keyOf = (task: Task): string => task.id;
 
@@ -63,9 +75,9 @@ export function TaskList({ rows, added }: TaskListProps): ReactNode {
           const [offset = 0, next = 0] = offsets.slice(index, index + 2);
           return { index, offset, length: next - offset };
         }}
-        initialNumToRender={Math.ceil(window.height / 56)}
+        initialNumToRender={firstIndexWhere(offsets, (top) => top > window.height - CHROME_HEIGHT)}
         ListFooterComponent={WidgetHint}
-        windowSize={2}
+        windowSize={SCREENS_DRAWN}
         {...KEEPS_CELLS}
         keyboardShouldPersistTaps="handled"
         style={styles.list}

@@ -84,44 +84,47 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
   const view = rowView(task, settings, now, locale);
 
   return (
-    <SwipeToDelete onDelete={() => actions.remove(task)} style={[styles.row, { height: rowHeight(task, room) }]}>
-        <Touch
-          role="checkbox"
-          aria-checked={view.done}
-          aria-label={view.label}
-          accessibilityActions={DELETE_ACTION}
-          onAccessibilityAction={() => actions.remove(task)}
-          onPress={() => actions.toggle(task)}
-          style={styles.check}
+    <SwipeToDelete
+      onDelete={() => actions.remove(task)}
+      style={[styles.row, { height: rowHeight(task, room) }]}
+    >
+      <Touch
+        role="checkbox"
+        aria-checked={view.done}
+        aria-label={view.label}
+        accessibilityActions={DELETE_ACTION}
+        onAccessibilityAction={() => actions.remove(task)}
+        onPress={() => actions.toggle(task)}
+        style={styles.check}
+      >
+        <View style={[styles.box, view.done && styles.ticked]}>
+          {view.done && <Icon name="check" size={16} weight={3} color={palette.onAccent} />}
+        </View>
+      </Touch>
+      <Touch onPress={() => actions.edit(task)} style={[styles.words, styles.ruled]}>
+        <Type
+          tone={view.done ? 'muted' : 'ink'}
+          numberOfLines={titleLines(task, room)}
+          style={[styles.title, view.done && styles.struck]}
         >
-          <View style={[styles.box, view.done && styles.ticked]}>
-            {view.done && <Icon name="check" size={16} weight={3} color={palette.onAccent} />}
+          {task.title}
+        </Type>
+        {view.due && <DueLine view={view} reminds={task.reminderOffsetMin !== null} />}
+      </Touch>
+      <Touch
+        ref={assignButton}
+        aria-label={strings.row.assign(task.title, assigneeLabel(task.assignee, settings))}
+        onPress={() => actions.assign(task, assignButton.current)}
+        style={[styles.assign, styles.ruled, task.assignee === 'both' && styles.both]}
+      >
+        {view.badges.length > 0 ? (
+          <Badges badges={view.badges} size={26} palette={palette} />
+        ) : (
+          <View style={styles.nobody}>
+            <Icon name="person" size={20} weight={1.6} color={palette.muted} />
           </View>
-        </Touch>
-        <Touch onPress={() => actions.edit(task)} style={[styles.words, styles.ruled]}>
-          <Type
-            tone={view.done ? 'muted' : 'ink'}
-            numberOfLines={titleLines(task, room)}
-            style={[styles.title, view.done && styles.struck]}
-          >
-            {task.title}
-          </Type>
-          {view.due && <DueLine view={view} reminds={task.reminderOffsetMin !== null} />}
-        </Touch>
-        <Touch
-          ref={assignButton}
-          aria-label={strings.row.assign(task.title, assigneeLabel(task.assignee, settings))}
-          onPress={() => actions.assign(task, assignButton.current)}
-          style={[styles.assign, styles.ruled, task.assignee === 'both' && styles.both]}
-        >
-          {view.badges.length > 0 ? (
-            <Badges badges={view.badges} size={26} palette={palette} />
-          ) : (
-            <View style={styles.nobody}>
-              <Icon name="person" size={20} weight={1.6} color={palette.muted} />
-            </View>
-          )}
-        </Touch>
-      </SwipeToDelete>
+        )}
+      </Touch>
+    </SwipeToDelete>
   );
 });
