@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { Engine } from '../engine/engine';
+import type { Ports } from '../engine/ports';
 import { database } from '../platform/database';
 import { followTimeZone, readLocale } from '../platform/locale';
 import { reminders } from '../platform/reminders';
@@ -15,27 +16,36 @@ export async function wake(engine: Engine): Promise<void> {
   if (engine.state.saveFailure === null) await followTimeZone();
 }
 
-async function open(): Promise<Engine> {
-  const engine = await Engine.open({
-    database,
-    widget,
-    reminders,
-    now: () => Date.now(),
-    newId: randomUUID,
-    locale: readLocale,
-  });
-  widget.onQueued?.(() => void engine.refresh());
-  AppState.addEventListener('change', (state) => {
-    // On the way out too: it is the last chance for a save that is waiting to be retried.
-    void (state === 'active' ? wake(engine) : engine.refresh());
-  });
-  return engine;
-}
+const PORTS: Ports = {
+  database,
+  widget,
+  reminders,
+  now: () => Date.now(),
+  newId: randomUUID,
+  locale: readLocale,
+};
 
 /** The runtime's one engine, shared by screens and background handlers. */
 export function openEngine(): Promise<Engine> {
-  return (opening ??= open().catch((error: unknown) => {
+  return (opening ??= Engine.open(PORTS).catch((error: unknown) => {
     opening = null;
     throw error;
   }));
 }
+
+/** Puts a damaged database aside, so that the next engine starts empty. */
+export async function startAfresh(): Promise<void> {
+  await opening?.then((engine) => engine.close());
+  opening = null;
+  await database.setAside();
+}
+
+function ifOpen(work: (engine: Engine) => Promise<void>): void {
+  void opening?.then(work, () => undefined);
+}
+
+widget.onQueued?.(() => ifOpen((engine) => engine.refresh()));
+// On the way out too: it is the last chance for a save that is waiting to be retried.
+AppState.addEventListener('change', (state) =>
+  ifOpen(state === 'active' ? wake : (engine) => engine.refresh()),
+);

@@ -234,6 +234,8 @@ export const strings = {
     startAfresh: 'Start afresh',
     confirmAfresh: 'Start with an empty list?',
     afreshKeeps: 'The damaged file is kept on this device, under another name.',
+    saveDamaged:
+      'The file on this device is damaged, so changes are not saved. Share your lists as text to keep a copy, then start afresh and paste them in.',
     saveFailed: (cause: string): string =>
       `Your latest changes are not saved yet (${cause}). Keep the app open: it keeps trying.`,
   },

@@ -1,5 +1,5 @@
 const FIRST_RETRY_MS = 500;
-const LAST_RETRY_MS = 10_000;
+const LAST_RETRY_MS = 4000;
 
 /** Runs one pass at a time. A pass that returns false is tried again, ever more patiently. */
 export class SerialLoop {

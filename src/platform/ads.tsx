@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import mobileAds, {
+import {
   AdsConsent,
   AdsConsentPrivacyOptionsRequirementStatus,
   BannerAd,
   BannerAdSize,
+  MobileAds,
   TestIds,
 } from 'react-native-google-mobile-ads';
 import type { AdConsent } from '../core/model';
@@ -27,7 +28,7 @@ async function consentNow(choice: AdConsent): Promise<AdConsent> {
     const purposes = await AdsConsent.getPurposeConsents();
     isGranted = PERSONALISING_PURPOSES.every((purpose) => purposes[purpose - 1] === '1');
   }
-  await mobileAds().initialize();
+  await MobileAds().initialize();
   return isGranted ? 'granted' : 'denied';
 }
 

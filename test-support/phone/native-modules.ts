@@ -96,7 +96,7 @@ export function expoModules(phone, runtime) {
     ExpoSQLite: sqliteModule({
       folder: phone.folder,
       opened: runtime.databases,
-      before: (sql) => runtime.beforeSql(sql),
+      watch: runtime.watchSql,
     }),
     ExpoCrypto: { randomUUID },
     ExpoLocalization: {

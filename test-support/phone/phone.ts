@@ -54,6 +54,7 @@ export class Phone {
     const runtime = this.process(false);
     const engine = await runtime.engine();
     runtime.emit('appStateDidChange', { app_state: 'active' });
+    await nextTurn();
     await engine.settled();
     return engine;
   }

@@ -111,10 +111,11 @@ export class Runtime {
     });
   }
 
-  async beforeSql(sql) {
-    this.phone.beforeSql?.(sql);
+  /** A dead process never hears back from its database. */
+  watchSql = async (when, sql) => {
+    if (!this.isDead) this.phone[when]?.(sql);
     if (this.isDead) await new Promise(() => {});
-  }
+  };
 
   kill() {
     this.isDead = true;

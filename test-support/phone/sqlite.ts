@@ -2,14 +2,15 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
-/** expo-sqlite's native half, on real SQLite files. `before` sees each statement, and may throw. */
-export function sqliteModule({ folder, before, opened }) {
+/** expo-sqlite's native half, on real SQLite files. `watch` sees each statement twice, and may throw. */
+export function sqliteModule({ folder, watch, opened }) {
   class NativeStatement {
     async runAsync(_database, named) {
-      await before(this.statement.source);
+      await watch('beforeSql', this.statement.source);
       const params = Object.values(named);
       if (this.statement.reader) this.rows = this.statement.raw().all(params);
       else this.statement.run(params);
+      await watch('afterSql', this.statement.source);
       return { lastInsertRowId: 0, changes: 0, firstRowValues: this.rows?.[0] ?? [] };
     }
     getAllAsync = async () => this.rows.slice(1);

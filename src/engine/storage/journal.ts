@@ -24,5 +24,7 @@ export function journalText(unsaved: readonly UnsavedRow[]): string | null {
 /** The rows are whole, so it does no harm to replay some that were saved after all. */
 export function journalWrites(text: string | null): Write[] {
   const rows = parseJson(JournalSchema, text)?.rows ?? [];
-  return rows.map(([table, id, json]) => decode(table, id, json));
+  return rows.map(([table, id, json]) =>
+    json === null ? ({ table, id, row: null } as Write) : decode(table, id, json),
+  );
 }

@@ -3,7 +3,9 @@ import { causeOf } from '../../core/errors';
 export type OpenFault = 'elsewhere' | 'newer' | 'damaged' | 'unavailable';
 
 /** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. No binding passes on the code. */
-const DAMAGE = /malformed|not a database/i;
+export function isDamage(cause: string): boolean {
+  return /malformed|not a database/i.test(cause);
+}
 
 export class OpenError extends Error {
   readonly fault: OpenFault;
@@ -16,6 +18,6 @@ export class OpenError extends Error {
   static from(error: unknown): OpenError {
     if (error instanceof OpenError) return error;
     const cause = causeOf(error);
-    return new OpenError(DAMAGE.test(cause) ? 'damaged' : 'unavailable', cause);
+    return new OpenError(isDamage(cause) ? 'damaged' : 'unavailable', cause);
   }
 }

@@ -33,7 +33,6 @@ export function encode(write: Write): StoredRow | null {
 }
 
 export function decode(table: Table, id: string, json: unknown): Write {
-  if (json === null) return { table, id, row: null } as Write;
   const row = typeof json === 'string' ? parseJson(SCHEMAS[table], json) : null;
   if (row === null) throw new OpenError('damaged', `A record in “${table}” cannot be read.`);
   return { table, id, row } as Write;

@@ -2,6 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import type { Household } from '../../core/household';
 import { strings } from '../../core/strings';
 import { Banner } from '../parts/banner';
+import { Button } from '../parts/button';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
 import { useNotificationAccess } from '../shell/notification-access';
 
@@ -14,13 +15,21 @@ function NotificationsOffBanner({ onDismiss }: { onDismiss(): void }): ReactNode
   const { openSettings } = useDevice().notifications;
   const { access, askOnce } = useNotificationAccess();
   const { blocked, browserHelp } = strings.reminders;
-  const props = { onDismiss, text: blocked };
-  if (access?.notifications === 'unasked') {
-    return <Banner {...props} action={{ label: strings.settings.allow, onPress: askOnce }} />;
-  }
-  if (!openSettings) return <Banner {...props} text={`${blocked} ${browserHelp}`} />;
-  const onPress = (): void => void openSettings('notifications');
-  return <Banner {...props} action={{ label: strings.settings.openSettings, onPress }} />;
+  const canAsk = access?.notifications === 'unasked';
+  return (
+    <Banner
+      text={canAsk || openSettings ? blocked : `${blocked} ${browserHelp}`}
+      onDismiss={onDismiss}
+    >
+      {canAsk && <Button label={strings.settings.allow} onPress={askOnce} />}
+      {!canAsk && openSettings && (
+        <Button
+          label={strings.settings.openSettings}
+          onPress={() => void openSettings('notifications')}
+        />
+      )}
+    </Banner>
+  );
 }
 
 /** Says how to turn notifications on, while they are off and some task has a reminder. */

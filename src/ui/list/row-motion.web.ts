@@ -7,7 +7,7 @@ function rowTops(): Map<Element, number> {
   return new Map([...rows].map((row) => [row, row.getBoundingClientRect().top]));
 }
 
-export const animateNextMove: typeof Twin.animateNextMove = () => {
+function animateNextMove(): void {
   if (matchMedia('(prefers-reduced-motion: reduce)').matches) return;
   const before = rowTops();
   requestAnimationFrame(() => {
@@ -17,4 +17,6 @@ export const animateNextMove: typeof Twin.animateNextMove = () => {
       row.animate({ transform: [`translateY(${from - top}px)`, 'none'] }, GLIDE);
     }
   });
-};
+}
+
+export const useRowMotion: typeof Twin.useRowMotion = () => animateNextMove;

@@ -7,7 +7,7 @@ import { strings } from '../../core/strings';
 import type { ShowMenu } from '../parts/popup-menu';
 import { useDevice, useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
-import { animateNextMove } from './row-motion';
+import { useRowMotion } from './row-motion';
 
 export interface RowActions {
   toggle(task: Task): void;
@@ -21,6 +21,7 @@ export function useRowActions(showMenu: ShowMenu): RowActions {
   const engine = useEngine();
   const { tickFeedback } = useDevice();
   const act = useAct();
+  const animateNextMove = useRowMotion();
 
   return useMemo(
     (): RowActions => ({
@@ -45,6 +46,6 @@ export function useRowActions(showMenu: ShowMenu): RowActions {
         act({ type: 'deleteTasks', taskIds: [id] }, () => strings.notices.deleted(title));
       },
     }),
-    [act, engine, showMenu, tickFeedback],
+    [act, animateNextMove, engine, showMenu, tickFeedback],
   );
 }

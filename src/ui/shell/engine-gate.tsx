@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { Engine } from '../../engine/engine';
 import { OpenError } from '../../engine/storage/open-error';
 import { EngineContext, useDevice } from './context';
+import { StartAfreshContext } from './start-afresh';
 import { StorageFaultScreen } from './storage-fault-screen';
 
 /** Shows its children once the whole household has loaded, and the cause if it cannot be. */
@@ -20,9 +21,17 @@ export function EngineGate({ children }: { children: ReactNode }): ReactNode {
     if (opened) SplashScreen.hide();
   }, [opened]);
 
-  if (opened instanceof OpenError) {
-    const onStartAfresh = (): void => open(device.startAfresh());
-    return <StorageFaultScreen error={opened} onRetry={open} onStartAfresh={onStartAfresh} />;
-  }
-  return opened && <EngineContext value={opened}>{children}</EngineContext>;
+  const startAfresh = (): void => {
+    setOpened(null);
+    open(device.startAfresh());
+  };
+  return (
+    <StartAfreshContext value={startAfresh}>
+      {opened instanceof OpenError ? (
+        <StorageFaultScreen error={opened} onRetry={() => open()} />
+      ) : (
+        opened && <EngineContext value={opened}>{children}</EngineContext>
+      )}
+    </StartAfreshContext>
+  );
 }

@@ -1,25 +1,16 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../../core/strings';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
-import { Banner } from '../parts/banner';
 import { usePalette } from '../theme/theme';
 import { WidgetAside } from '../widget/widget-aside';
 import { useDevice, useEngine, useEngineState } from './context';
+import { FailureBanner } from './failure-banner';
 import { NoticeProvider } from './notices';
 import { NotificationAccessProvider } from './notification-access';
 import { useEachMinute } from './use-each-minute';
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, app: { flex: 1 } });
-
-function FailureBanner(): ReactNode {
-  const text = useEngineState(({ saveFailure, reminderFailure }) => {
-    if (saveFailure !== null) return strings.storage.saveFailed(saveFailure);
-    return reminderFailure === null ? null : strings.reminders.failed(reminderFailure);
-  });
-  return text && <Banner text={text} />;
-}
 
 function Screens(): ReactNode {
   const { notifications } = useDevice();

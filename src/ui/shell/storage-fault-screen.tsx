@@ -1,27 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { strings } from '../../core/strings';
 import type { OpenError } from '../../engine/storage/open-error';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
-import { Question } from '../parts/question';
-import { Type } from '../parts/type';
+import { StartAfreshButton } from './start-afresh';
 
 const words = strings.storage;
 
-interface StorageFaultProps {
+export function StorageFaultScreen({
+  error,
+  onRetry,
+}: {
   error: OpenError;
   onRetry(): void;
-  onStartAfresh(): void;
-}
-
-export function StorageFaultScreen(props: StorageFaultProps): ReactNode {
-  const { error, onRetry, onStartAfresh } = props;
-  const [isAsking, setAsking] = useState(false);
-  const stopAsking = (): void => setAsking(false);
-  const startAfresh = (): void => {
-    stopAsking();
-    onStartAfresh();
-  };
+}): ReactNode {
   return (
     <Message
       icon="alert"
@@ -29,18 +21,7 @@ export function StorageFaultScreen(props: StorageFaultProps): ReactNode {
       lines={[words.advice[error.fault], error.message]}
     >
       <Button kind="primary" label={strings.actions.retry} onPress={onRetry} />
-      {error.fault === 'damaged' && (
-        <Button label={words.startAfresh} onPress={() => setAsking(true)} />
-      )}
-      {isAsking && (
-        <Question
-          heading={words.confirmAfresh}
-          onDismiss={stopAsking}
-          answers={<Button kind="danger" label={words.startAfresh} onPress={startAfresh} />}
-        >
-          <Type tone="muted">{words.afreshKeeps}</Type>
-        </Question>
-      )}
+      {error.fault === 'damaged' && <StartAfreshButton />}
     </Message>
   );
 }

@@ -1,0 +1,175 @@
+import { catchNotifications, clipboardAfter, expect, openWidget, test } from './fixtures';
+
+test('an empty title, and a weekly repeat with no day, are refused with the cause', async ({
+  app,
+  page,
+}) => {
+  await app.add('Bins');
+  await app.open('Bins');
+  await page.getByRole('textbox', { name: 'Title' }).fill('  ');
+  await app.save();
+  await expect(page.getByRole('alert')).toHaveText('Enter a title.');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Bins');
+  await app.choose('Weekly');
+  await app.save();
+  await expect(page.getByRole('alert')).toHaveText('Choose at least one weekday.');
+});
+
+test('on a UK phone the first weekday toggle is Monday, and is stored as 1', async ({
+  app,
+  page,
+}) => {
+  await app.add('Bins');
+  const first = page.getByRole('group', { name: 'Weekdays' }).getByRole('checkbox').first();
+  await app.edit(
+    'Bins',
+    'Weekly',
+    () => first.click(),
+    () => expect(first).toHaveAccessibleName('Monday'),
+  );
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('chores.widget.snapshot')))
+    .toContain('"weekdays":[1]');
+  await expect(app.row('Bins')).toContainText('Mon 11 Jan');
+});
+
+for (const [locale, shown] of [
+  ['en-US-u-hc-h23', '15:00'],
+  ['en-US', '3:00 PM'],
+]) {
+  test(`with ${locale}, a time reads ${shown} in list, editor, widget and share text`, async ({
+    fresh: app,
+    page,
+    context,
+  }) => {
+    await context.addInitScript(
+      (tag) => Object.defineProperty(navigator, 'language', { value: tag }),
+      locale,
+    );
+    await page.clock.setSystemTime(new Date('2027-01-06T14:10'));
+    await app.onboard();
+    await app.add('Call');
+    await app.edit(
+      'Call',
+      'Today',
+      () => app.toggle('Time').click(),
+      () => expect(page.getByText(shown)).toBeVisible(),
+    );
+    await expect(app.row('Call')).toContainText(`Today ${shown}`);
+    expect(await clipboardAfter(app, () => app.menu('Share as text'))).toBe(
+      `Chores\n☐ Call – Today ${shown}`,
+    );
+    await expect((await openWidget(context)).widget).toContainText(`Today ${shown}`);
+  });
+}
+
+test('a picked date is the day that was tapped', async ({ app, page }) => {
+  await app.add('Rent');
+  await app.edit('Rent', 'Pick date', async () => {
+    await page.getByTestId('react-native-paper-dates-day-2027-0-28').click();
+    await app.button('OK').click();
+  });
+  await expect(app.row('Rent')).toContainText('Thu 28 Jan');
+});
+
+test('a reminder that has passed says so; with permission refused the task saves under a banner', async ({
+  fresh: app,
+  page,
+  context,
+}) => {
+  await catchNotifications(context, 'denied');
+  await app.onboard();
+  await app.add('Call');
+  await app.edit(
+    'Call',
+    'Today',
+    () => app.setTime('09:20'),
+    '30 min early',
+    () => expect(page.getByText('Reminder time has passed.')).toBeVisible(),
+  );
+  await expect(page.getByRole('alert')).toContainText('Allow notifications for this site');
+  await expect(app.row('Call')).toContainText('Today 09:20');
+});
+
+for (const way of ['the Back button', "the browser's back"]) {
+  test(`leaving by ${way} asks before dropping edits`, async ({ app, page }) => {
+    const leave = () =>
+      way === 'the Back button' ? app.back() : page.evaluate(() => history.back());
+    const title = page.getByRole('textbox', { name: 'Title' });
+    await app.add('a');
+    await app.open('a');
+    await title.fill('b');
+    await leave();
+    await app.button('Cancel').click();
+    await expect(title).toHaveValue('b');
+    await leave();
+    await app.button('Discard').click();
+    await app.expectRows(['a']);
+
+    await app.open('a');
+    await title.fill('c');
+    await leave();
+    await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+    await app.expectRows(['c']);
+    await expect(page).toHaveURL('/');
+  });
+}
+
+test('saving does not undo a widget tick that arrived while the editor was open', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.add('a');
+  await app.open('a');
+  await (await openWidget(context)).tap('a');
+  await page.getByRole('textbox', { name: 'Title' }).fill('b');
+  await app.save();
+  await app.expectRows(['✓b']);
+});
+
+test('a link to a task opens it, and one to a deleted task leads back to the list', async ({
+  app,
+  page,
+}) => {
+  await app.add('a');
+  await app.open('a');
+  await page.waitForURL(/task/);
+  const link = page.url();
+  await page.reload();
+  await app.button('Delete').click();
+  await expect(page.getByText('No tasks yet')).toBeVisible();
+  await page.goto(link);
+  await expect(page.getByText('This task has been deleted.')).toBeVisible();
+  await app.button('Back to the list').click();
+  await expect(app.entry).toBeVisible();
+});
+
+test('a title of 120 characters is whole in the editor, and the widget keeps its checkbox and badges', async ({
+  app,
+  page,
+  context,
+}) => {
+  const title = `${'Sort the cupboard '.repeat(7).slice(0, 119)}!`;
+  await app.add(title);
+  await app.edit(
+    title,
+    'Both',
+    'Today',
+    () => app.toggle('Time').click(),
+    async () => {
+      const overflow = await page
+        .getByRole('textbox', { name: 'Title' })
+        .evaluate((field) => field.scrollHeight - field.clientHeight);
+      expect(overflow).toBeLessThanOrEqual(1);
+    },
+  );
+  const { widget } = await openWidget(context);
+  for (const part of [
+    widget.getByRole('checkbox', { name: title }),
+    widget.getByText('K', { exact: true }),
+    widget.getByText('Today 10:00'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});

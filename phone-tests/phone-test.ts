@@ -1,0 +1,35 @@
+import { expect, onTestFinished } from 'vitest';
+import { readTable } from '../test-support/database-file';
+import { Phone } from '../test-support/phone/phone';
+
+export const BOTH = ['android', 'ios'];
+
+/** A phone with the app installed, on which no JavaScript error may go unnoticed. */
+export function newPhone(os, time) {
+  const phone = new Phone(os, time);
+  onTestFinished(() => {
+    phone.dispose();
+    expect(phone.errors).toEqual([]);
+  });
+  return phone;
+}
+
+export async function onboarded(os, time, ...names) {
+  const phone = newPhone(os, time);
+  await phone.onboard(...names);
+  return phone;
+}
+
+/** Launches the app and draws its screens. Resolves once some text is on them. */
+export async function launch(phone, text) {
+  phone.kill();
+  const runtime = phone.process(false);
+  runtime.showScreens();
+  await sees(runtime.screen, text);
+  return runtime.screen;
+}
+
+export const sees = (screen, text) =>
+  expect.poll(screen.texts).toContainEqual(expect.stringContaining(text));
+export const storedEvents = (phone) => readTable(phone.databaseFile, 'events');
+export const callsTo = (phone, name) => phone.calls.filter(([called]) => called === name);
