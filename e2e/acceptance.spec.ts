@@ -146,7 +146,7 @@ test('11. Offline', async ({ app, page, context }) => {
   await context.setOffline(true);
   await page.reload();
   await app.add('milk', 'eggs');
-  await app.edit('milk', 'Pick date', () => app.button('OK').click());
+  await app.edit('milk', 'Pick date');
   await app.open('eggs');
   await app.button('Delete').click();
   await page.reload();

@@ -64,8 +64,7 @@ test('the whole flow works by keyboard alone', async ({ fresh: app, page }) => {
   await keyboard.type('ins\nmilk\n');
   await press(app.button('Bins'));
   await press(page.getByRole('radio', { name: 'Kai' }), 'Space');
-  await press(page.getByRole('radio', { name: 'Pick date' }), 'Space');
-  await press(app.button('OK'));
+  await press(page.getByRole('radio', { name: 'Today' }), 'Space');
   await press(app.toggle('Time'), 'Space');
   await press(app.button('Save'));
   await press(app.box('Bins'), 'Space');

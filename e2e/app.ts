@@ -64,18 +64,14 @@ export function appOn(page) {
       await entry.waitFor();
     },
 
-    /** For a phone on the 24-hour clock. */
     async setTime(time) {
-      const [hour, minute] = time.split(':');
       if (!(await app.toggle('Time').isChecked())) await app.toggle('Time').click();
-      await page.getByRole('button', { name: 'Change time' }).click();
-      await button('toggle keyboard').click();
-      await page.getByRole('dialog').getByRole('textbox').nth(0).fill(hour);
-      await page.getByRole('dialog').getByRole('textbox').nth(1).fill(minute);
-      await button('OK').click();
+      await page.getByLabel('Due at').fill(time);
     },
 
     async swipe(title, distance = 200) {
+      // Waits for the row to stop gliding.
+      await row(title).hover();
       const { x, y, width, height } = await row(title).boundingBox();
       await page.mouse.move(x + width - 70, y + height / 2);
       await page.mouse.down();

@@ -37,7 +37,7 @@ for (const [locale, shown] of [
   ['en-US-u-hc-h23', '15:00'],
   ['en-US', '3:00 PM'],
 ]) {
-  test(`with ${locale}, a time reads ${shown} in list, editor, widget and share text`, async ({
+  test(`with ${locale}, a time reads ${shown} in list, widget and share text`, async ({
     fresh: app,
     page,
     context,
@@ -53,7 +53,7 @@ for (const [locale, shown] of [
       'Call',
       'Today',
       () => app.toggle('Time').click(),
-      () => expect(page.getByText(shown)).toBeVisible(),
+      () => expect(page.getByLabel('Due at')).toHaveValue('15:00'),
     );
     await expect(app.row('Call')).toContainText(`Today ${shown}`);
     expect(await clipboardAfter(app, () => app.menu('Share as text'))).toBe(
@@ -63,12 +63,11 @@ for (const [locale, shown] of [
   });
 }
 
-test('a picked date is the day that was tapped', async ({ app, page }) => {
+test('a picked date is that very day', async ({ app, page }) => {
   await app.add('Rent');
-  await app.edit('Rent', 'Pick date', async () => {
-    await page.getByTestId('react-native-paper-dates-day-2027-0-28').click();
-    await app.button('OK').click();
-  });
+  await app.edit('Rent', 'Pick date', () =>
+    page.getByLabel('Date', { exact: true }).fill('2027-01-28'),
+  );
   await expect(app.row('Rent')).toContainText('Thu 28 Jan');
 });
 
@@ -91,29 +90,42 @@ test('a reminder that has passed says so; with permission refused the task saves
   await expect(app.row('Call')).toContainText('Today 09:20');
 });
 
-for (const way of ['the Back button', "the browser's back"]) {
-  test(`leaving by ${way} asks before dropping edits`, async ({ app, page }) => {
-    const leave = () =>
-      way === 'the Back button' ? app.back() : page.evaluate(() => history.back());
-    const title = page.getByRole('textbox', { name: 'Title' });
-    await app.add('a');
-    await app.open('a');
-    await title.fill('b');
-    await leave();
-    await app.button('Cancel').click();
-    await expect(title).toHaveValue('b');
-    await leave();
-    await app.button('Discard').click();
-    await app.expectRows(['a']);
+test('Back asks before dropping edits', async ({ app, page }) => {
+  const title = page.getByRole('textbox', { name: 'Title' });
+  await app.add('a');
+  await app.open('a');
+  await title.fill('b');
+  await app.back();
+  await app.button('Cancel').click();
+  await expect(title).toHaveValue('b');
+  await app.back();
+  await app.button('Discard').click();
+  await app.expectRows(['a']);
 
+  await app.open('a');
+  await title.fill('c');
+  await app.back();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await app.expectRows(['c']);
+});
+
+test("the browser's back button saves edits with Undo, or says why it could not", async ({
+  app,
+  page,
+}) => {
+  const editAndGoBack = async (title) => {
     await app.open('a');
-    await title.fill('c');
-    await leave();
-    await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
-    await app.expectRows(['c']);
-    await expect(page).toHaveURL('/');
-  });
-}
+    await page.waitForURL(/task/);
+    await page.getByRole('textbox', { name: 'Title' }).fill(title);
+    await page.goBack();
+  };
+  await app.add('a');
+  await editAndGoBack('b');
+  await app.expectRows(['b']);
+  await app.button('Undo').click();
+  await editAndGoBack('');
+  await expect(page.getByText('Your changes to “a” were not saved. Enter a title.')).toBeVisible();
+});
 
 test('saving does not undo a widget tick that arrived while the editor was open', async ({
   app,

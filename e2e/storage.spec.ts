@@ -136,6 +136,7 @@ test('a second tab says that the app is open elsewhere, and carries on when the 
   const second = await reopen(context);
   await expect(second.page.getByText('The app is open elsewhere')).toBeVisible();
   await page.close();
+  await second.entry.waitFor();
   await second.expectRows(['milk']);
 });
 

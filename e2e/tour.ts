@@ -11,6 +11,7 @@ export async function tour(app, visit, { long = false } = {}) {
   await page.clock.setFixedTime(at(SAMPLE_TIME));
 
   await page.goto('/widget');
+  await page.getByTestId('widget').waitFor();
   await stop('widget-before-onboarding');
   await page.goto('/');
   await button('Continue').waitFor();
@@ -43,12 +44,8 @@ export async function tour(app, visit, { long = false } = {}) {
   await button('Skip this time').scrollIntoViewIfNeeded();
   await stop('editor-repeat');
   await app.choose('Pick date');
-  await button('OK').waitFor();
+  await page.getByLabel('Date', { exact: true }).fill('2027-01-18');
   await stop('editor-date');
-  await button('OK').click();
-  await page.getByRole('button', { name: 'Change time' }).click();
-  await stop('editor-time');
-  await button('OK').click();
   await app.back();
   await stop('editor-leaving');
   await button('Cancel').click();

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { readTable } from '../test-support/database-file';
+import { at } from '../test-support/home';
 import { BOTH, callsTo, launch, newPhone, onboarded, sees, storedEvents } from './phone-test';
 
 async function tap(screen, name) {
@@ -63,15 +65,22 @@ describe.each(BOTH)('the screens on %s', (os) => {
     expect(readTable(phone.databaseFile, 'tasks')).toMatchObject([{ reminderOffsetMin: 10 }]);
   });
 
-  test('the pickers open', async () => {
+  test("the system's pickers set the date and the time", async () => {
     const phone = await onboarded(os);
-    phone.launchUrl = `choresfortwo:///task?id=${await phone.add('Call', { dueDate: '2027-01-07', dueTime: '10:00' })}`;
+    const id = await phone.add('Call', { dueDate: '2027-01-07', dueTime: '10:00' });
+    phone.launchUrl = `choresfortwo:///task?id=${id}`;
+    phone.picked = at('2027-03-14 23:45');
     const screen = await launch(phone, 'Edit task');
-    screen.tap('Change time');
-    await sees(screen, 'Select time');
-    screen.tap('OK');
-    await tap(screen, 'Pick date');
-    await sees(screen, 'Select date');
+    screen.tap('Pick date');
+    await sees(screen, 'Date');
+    if (os === 'android') screen.tap('Due at');
+    for (const picker of screen.ofType(/RNDateTimePicker/))
+      screen.send(picker, 'topChange', { timestamp: phone.picked });
+    await sleep(50);
+    screen.tap('Save');
+    await expect
+      .poll(() => readTable(phone.databaseFile, 'tasks'))
+      .toMatchObject([{ dueDate: '2027-03-14', dueTime: '23:45' }]);
   });
 
   test('a tap on a notification opens its task, though the app was closed', async () => {

@@ -17,6 +17,8 @@ writeFileSync(
 await generateSW({
   globDirectory: 'dist',
   globPatterns: ['**/*.{html,js,json,png,wasm}'],
+  // Expo puts SQLite's WebAssembly under assets/node_modules, which Workbox would skip.
+  globIgnores: [],
   swDest: 'dist/sw.js',
   navigateFallback: '/index.html',
   importScripts: ['/notification-tap.js'],

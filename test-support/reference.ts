@@ -107,7 +107,7 @@ export class Reference {
         const falls = task.repeat ? isOnSchedule(task.repeat, beat, day) : day === beat;
         const fireAt = instant(day, task.dueTime) - task.reminderOffsetMin * 60_000;
         if (falls && fireAt > now) return `${id}@${day} ${fireAt}`;
-        return task.snooze?.day === day && task.snooze.until > now
+        return fireAt <= now && task.snooze?.day === day && task.snooze.until > now
           ? `${id}@${day} ${task.snooze.until}`
           : [];
       }),

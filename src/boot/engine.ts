@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { Engine } from '../engine/engine';
 import type { Ports } from '../engine/ports';
 import { database } from '../platform/database';
@@ -28,20 +28,21 @@ const PORTS: Ports = {
 /** The runtime's one engine, shared by screens and background handlers. */
 export function openEngine(): Promise<Engine> {
   return (opening ??= Engine.open(PORTS).catch((error: unknown) => {
-    opening = null;
+    // In a browser the failure stands: SQLite's worker does not start twice, so a retry reloads.
+    if (Platform.OS !== 'web') opening = null;
     throw error;
   }));
 }
 
 /** Puts a damaged database aside, so that the next engine starts empty. */
 export async function startAfresh(): Promise<void> {
-  await opening?.then((engine) => engine.close());
+  await ifOpen((engine) => engine.close());
   opening = null;
   await database.setAside();
 }
 
-function ifOpen(work: (engine: Engine) => Promise<void>): void {
-  void opening?.then(work, () => undefined);
+async function ifOpen(work: (engine: Engine) => Promise<void>): Promise<void> {
+  await opening?.then(work, () => undefined);
 }
 
 widget.onQueued?.(() => ifOpen((engine) => engine.refresh()));

@@ -62,7 +62,9 @@ export const strings = {
   row: {
     overdue: 'overdue',
     repeats: 'repeats',
-    assign: (title: string, whose: string): string => `Assign ${title}, now ${whose}`,
+    /** Ends with the badges' letters, so that voice control answers to what is on the screen. */
+    assign: (title: string, whose: string, initials: string): string =>
+      `Assign ${title}, now ${whose}${initials && ` (${initials})`}`,
   },
   onboarding: {
     heading: 'Who shares the chores?',
@@ -101,6 +103,9 @@ export const strings = {
       `Added ${counted(count, 'task')}${heading ? ` from “${heading}”` : ''}`,
     cleared: (count: number): string => `Cleared ${counted(count, 'task')}`,
     unticked: (count: number): string => `Unticked ${counted(count, 'task')}`,
+    savedOnLeaving: (title: string): string => `Saved your changes to “${title}”`,
+    notSavedOnLeaving: (title: string, cause: string): string =>
+      `Your changes to “${title}” were not saved. ${cause}`,
     copied: 'Copied to the clipboard.',
     downloaded: 'Picture downloaded.',
     shareFailed: (cause: string): string => `Could not share: ${cause}`,
@@ -113,7 +118,8 @@ export const strings = {
     due: 'Due',
     pickDate: 'Pick date',
     time: 'Time',
-    changeTime: (time: string): string => `Change time, now ${time}`,
+    date: 'Date',
+    dueAt: 'Due at',
     reminder: 'Reminder',
     reminderOff: 'Off',
     offset: (minutes: number): string => (minutes === 0 ? 'At time' : `${minutes} min early`),
@@ -134,7 +140,6 @@ export const strings = {
     skip: 'Skip this time',
     leave: { title: 'Keep your changes?', discard: 'Discard' },
     gone: 'This task has been deleted.',
-    picker: { ok: 'OK', date: 'Select date', time: 'Select time' },
   },
   lists: {
     heading: 'Lists',

@@ -6,7 +6,7 @@ import type { Engine } from './engine';
 
 /** What screens ask of the device. Each part has a phone twin and a browser twin. */
 export interface Device {
-  /** The runtime's one engine. After a failure, the next call tries again. */
+  /** The runtime's one engine. */
   openEngine(): Promise<Engine>;
   /** Puts a damaged database aside. */
   startAfresh(): Promise<void>;
@@ -66,5 +66,7 @@ export interface WidgetPage {
   readSnapshot(): string | null;
   readQueue(): string | null;
   queueTap(tap: Omit<Tap, 'id' | 'at' | 'day'>): void;
+  /** Leaves the page for the app, which starts as it would from a home screen. */
+  openApp(path: string): void;
   subscribe(listener: () => void): () => void;
 }

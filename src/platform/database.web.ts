@@ -11,7 +11,6 @@ const LOCK_PATIENCE_MS = 1500;
 const fileName = (): string => localStorage.getItem(FILE_KEY) ?? 'chores.db';
 
 let lock: Promise<boolean> | undefined;
-let engineIsBroken = false;
 
 /** Takes the lock for the life of the page. A page that had to wait for it starts over. */
 function takeLock(): Promise<boolean> {
@@ -49,12 +48,7 @@ export const database: DatabasePort = {
   async open() {
     if (!isSecureContext) throw new OpenError('unavailable', strings.storage.needsHttps);
     if (!(await (lock ??= takeLock()))) throw new OpenError('elsewhere', '');
-    // The SQLite worker does not try again once it has failed to start.
-    if (engineIsBroken) location.reload();
-    engineIsBroken = true;
-    const connection = await connect(fileName());
-    engineIsBroken = false;
-    return connection;
+    return connect(fileName());
   },
   async setAside() {
     // The browser's SQLite cannot rename a file, so the new one takes the other name.

@@ -31,6 +31,7 @@ const page: WidgetPage = {
     const tap = newTap(randomUUID(), taskId, done, Date.now());
     store(QUEUE, appendTap(parseQueue(page.readQueue()), acknowledged, tap));
   },
+  openApp: (path) => location.assign(path),
   subscribe: (listener) => watch([SNAPSHOT, QUEUE], listener),
 };
 

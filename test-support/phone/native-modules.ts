@@ -60,6 +60,8 @@ export function turboModules(phone, runtime) {
     RNViewShot: {
       captureRef: note('capture', phone.os === 'ios' ? '/tmp/card.png' : 'file:///tmp/card.png'),
     },
+    RNCDatePicker: { open: async () => ({ action: 'dateSetAction', timestamp: phone.picked }) },
+    RNCTimePicker: { open: async () => ({ action: 'timeSetAction', timestamp: phone.picked }) },
     NotifeeApiModule: phone.notifications.module(),
     AndroidWidget: {
       getWidgetInfo: async (widgetName) =>

@@ -16,6 +16,7 @@ interface Firing {
   task: Task;
   day: Day;
   fireAt: Instant;
+  isSnooze?: true;
 }
 
 function firingAfter({ task, day }: Firing): Firing | null {
@@ -38,6 +39,14 @@ function nextFiring(task: Task, now: Instant, today: Day): Firing | null {
   return firing;
 }
 
+function snoozedFiring(task: Task, now: Instant): Firing | null {
+  const { snooze } = task;
+  if (!snooze || snooze.until <= now || !isOutstanding(task, snooze.day)) return null;
+  // With the clock set back, the reminder itself is ahead again, and takes the snooze's place.
+  if ((fireTime(task, snooze.day) ?? Infinity) > now) return null;
+  return { task, day: snooze.day, fireAt: snooze.until, isSnooze: true };
+}
+
 /** The soonest firings of all tasks. A repeat's next one is only worked out if this one is taken. */
 function soonestFirings(tasks: Iterable<Task>, now: Instant): Firing[] {
   const today = dayOf(now);
@@ -50,25 +59,13 @@ function soonestFirings(tasks: Iterable<Task>, now: Instant): Firing[] {
     soonest.length = Math.min(soonest.length, PLAN_SIZE + 1);
   };
 
-  const snoozed = new Set<Firing>();
   for (const task of tasks) {
     if (task.reminderOffsetMin === null) continue;
-    const { snooze } = task;
-    const next = nextFiring(task, now, today);
-    offer(next);
-    if (
-      snooze &&
-      snooze.until > now &&
-      snooze.day !== next?.day &&
-      isOutstanding(task, snooze.day)
-    ) {
-      const firing = { task, day: snooze.day, fireAt: snooze.until };
-      snoozed.add(firing);
-      offer(firing);
-    }
+    offer(nextFiring(task, now, today));
+    offer(snoozedFiring(task, now));
   }
   // Each offer lands behind the firing that it follows, so the walk comes to it in turn.
-  for (const firing of soonest) if (!snoozed.has(firing)) offer(firingAfter(firing));
+  for (const firing of soonest) if (!firing.isSnooze) offer(firingAfter(firing));
   return soonest;
 }
 

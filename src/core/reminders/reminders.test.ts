@@ -112,6 +112,18 @@ test('a snooze fires an hour on, even where that is after the time that the task
   expect(times).toEqual([at('2027-01-07 00:10'), at('2027-01-07 23:00')]);
 });
 
+test('with the clock set back, a snooze does not displace its own reminder', () => {
+  const home = new Home('2027-01-08 18:05');
+  const id = home.add('Dishes', daily('18:00'));
+  home.goTo('2027-01-09 18:05').do({ type: 'snooze', taskId: id, day: '2027-01-09' });
+  const times = home
+    .goTo('2027-01-08 09:00')
+    .plan()
+    .slice(0, 3)
+    .map(({ fireAt }) => fireAt);
+  expect(times).toEqual(['08', '09', '10'].map((day) => at(`2027-01-${day} 18:00`)));
+});
+
 test('a tick ends the reminders up to its own day, and none after', () => {
   const home = new Home('2027-01-04 09:00');
   const id = home.add('Bins', { repeat: weekly([1, 4]), dueTime: '18:00', reminderOffsetMin: 0 });

@@ -40,7 +40,7 @@ export function widgetMetrics(textSize: TextSize, size: WidgetSize): WidgetMetri
   const isLow = size.height < 200;
   return {
     padding: stacked ? 10 : 14,
-    checkWidth: stacked ? 38 : 48,
+    checkWidth: stacked ? 44 : 48,
     headerHeight: Math.max(isLow ? 38 : 44, rowFont + 16),
     rowHeight: Math.max(rowFont + (isLow ? 16 : 29), stacked ? twoLines : 0),
     footerHeight: smallFont + 4,

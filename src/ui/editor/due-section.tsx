@@ -1,17 +1,16 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { plusDays, type Moment } from '../../core/calendar';
-import { dayLabel, dayOfMonth, formatTime } from '../../core/date-labels';
+import { dayOfMonth } from '../../core/date-labels';
 import type { Day, Time } from '../../core/model';
 import { strings } from '../../core/strings';
-import { Button } from '../parts/button';
 import { Choices } from '../parts/choices';
-import { Section } from '../parts/section';
+import { Line, Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
+import { DateField } from './date-field';
 import type { DraftProps } from './draft';
 
-const Picker = lazy(() => import('./picker'));
-
 const words = strings.editor;
+const PICK = 'pick';
 
 /** The next full hour today, and the morning on any other day. */
 function suggestedTime(day: Day | null, now: Moment): Time {
@@ -21,17 +20,29 @@ function suggestedTime(day: Day | null, now: Moment): Time {
 }
 
 export function DueSection({ draft, result, now, locale, change }: DraftProps): ReactNode {
-  const [picking, setPicking] = useState<'date' | 'time' | null>(null);
+  // Counts presses of "Pick date" in a row. Each makes a new field, which opens its picker.
+  const [picks, setPicks] = useState(0);
   const { dueDate, repeat } = draft;
   const { dueTime } = result;
   const tomorrow = plusDays(now.day, 1);
-  const isPicked = dueDate !== null && dueDate !== now.day && dueDate !== tomorrow;
+  const isPicked = dueDate !== null && (picks > 0 || ![now.day, tomorrow].includes(dueDate));
 
   const setDate = (day: Day | null): void => {
     if (day === null) change({ dueDate: null, dueTime: null, reminderOffsetMin: null });
     else if (repeat?.kind !== 'monthly' || day === dueDate) change({ dueDate: day });
     else change({ dueDate: day, repeat: { ...repeat, dayOfMonth: dayOfMonth(day) } });
   };
+  const choose = (choice: Day | null): void => {
+    setPicks(choice === PICK ? picks + 1 : 0);
+    if (choice !== PICK) setDate(choice);
+    else change({ dueDate: dueDate ?? result.dueDate ?? now.day });
+  };
+  const toggleTime = (isOn: boolean): void =>
+    change(
+      isOn
+        ? { dueTime: suggestedTime(result.dueDate, now) }
+        : { dueTime: null, reminderOffsetMin: null },
+    );
 
   return (
     <Section heading={words.due}>
@@ -41,50 +52,40 @@ export function DueSection({ draft, result, now, locale, change }: DraftProps): 
           { value: null, label: words.none },
           { value: now.day, label: strings.dates.today },
           { value: tomorrow, label: strings.dates.tomorrow },
-          isPicked
-            ? {
-                value: 'pick',
-                label: dayLabel(dueDate, now.day, locale),
-                name: `${words.pickDate}, ${dayLabel(dueDate, now.day, locale)}`,
-              }
-            : { value: 'pick', label: words.pickDate },
+          { value: PICK, label: words.pickDate },
         ]}
-        chosen={isPicked ? 'pick' : dueDate}
-        onChoose={(choice) => (choice === 'pick' ? setPicking('date') : setDate(choice))}
+        chosen={isPicked ? PICK : dueDate}
+        onChoose={choose}
       />
+      {isPicked && (
+        <Line label={words.date}>
+          <DateField
+            key={picks}
+            kind="date"
+            label={words.date}
+            value={dueDate}
+            locale={locale}
+            opensAtOnce={picks > 0}
+            onChange={setDate}
+          />
+        </Line>
+      )}
       <Toggle
         label={words.time}
         value={dueTime !== null}
         disabled={!dueDate && !repeat}
-        onChange={(isOn) =>
-          change(
-            isOn
-              ? { dueTime: suggestedTime(result.dueDate, now) }
-              : { dueTime: null, reminderOffsetMin: null },
-          )
-        }
+        onChange={toggleTime}
       />
       {dueTime && (
-        <Button
-          kind="soft"
-          icon="clock-outline"
-          label={formatTime(dueTime, locale)}
-          name={words.changeTime(formatTime(dueTime, locale))}
-          onPress={() => setPicking('time')}
-        />
-      )}
-      {picking && (
-        <Suspense>
-          <Picker
-            picking={picking}
-            day={result.dueDate ?? now.day}
-            time={dueTime ?? now.time}
+        <Line label={words.dueAt}>
+          <DateField
+            kind="time"
+            label={words.dueAt}
+            value={dueTime}
             locale={locale}
-            onDay={setDate}
-            onTime={(time) => change({ dueTime: time })}
-            onClose={() => setPicking(null)}
+            onChange={(time) => change({ dueTime: time })}
           />
-        </Suspense>
+        </Line>
       )}
     </Section>
   );

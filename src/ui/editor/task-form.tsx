@@ -13,7 +13,7 @@ import { Page } from '../parts/page';
 import { Section } from '../parts/section';
 import { Problem } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
-import { useAct } from '../shell/notices';
+import { useAct, useNotify } from '../shell/notices';
 import { useNotificationAccess } from '../shell/notification-access';
 import { DueSection } from './due-section';
 import { ListSection } from './list-section';
@@ -29,6 +29,7 @@ const styles = StyleSheet.create({ save: { flexGrow: 1 }, problem: { width: '100
 export function TaskForm({ opened }: { opened: Task }): ReactNode {
   const engine = useEngine();
   const act = useAct();
+  const notify = useNotify();
   const { askOnce } = useNotificationAccess();
   const { settings, now, locale } = useEngineState((state) => state);
   const [draft, setDraft] = useState(opened);
@@ -54,7 +55,13 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
     else if (result.reminderOffsetMin !== null) void askOnce();
     return !cause;
   };
-  const { question, leave } = useLeaving(isEdited, save);
+  const rescue = (): void => {
+    const { refusal: cause } = engine.dispatch({ type: 'editTask', taskId, edit });
+    const undo = { type: 'editTask', taskId, edit: editedFields(result, current) } as const;
+    if (cause) notify(strings.notices.notSavedOnLeaving(opened.title, cause));
+    else notify(strings.notices.savedOnLeaving(result.title), undo);
+  };
+  const { question, leave } = useLeaving(isEdited, save, rescue);
 
   const finish = (): void => void (save() && leave());
   const remove = (): void => {

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
@@ -15,8 +15,11 @@ interface Leaving {
   leave(): void;
 }
 
-/** Asks before any way out would drop edits. `save` says whether it worked. */
-export function useLeaving(isEdited: boolean, save: () => boolean): Leaving {
+/**
+ * Asks before a way out would drop edits. `save` says whether it worked. A browser's own back
+ * button cannot be held up, so `rescue` gets the edits that it would drop.
+ */
+export function useLeaving(isEdited: boolean, save: () => boolean, rescue: () => void): Leaving {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   const [interrupted, setInterrupted] = useState<{ resume(): void } | null>(null);
@@ -33,6 +36,9 @@ export function useLeaving(isEdited: boolean, save: () => boolean): Leaving {
     addEventListener('beforeunload', warn);
     return () => removeEventListener('beforeunload', warn);
   }, [isEdited]);
+
+  const onGone = useEffectEvent(() => isEdited && !mayLeave.current && rescue());
+  useEffect(() => () => void onGone(), []);
 
   const stay = (): void => setInterrupted(null);
   const answer = (shouldLeave: boolean): void => {

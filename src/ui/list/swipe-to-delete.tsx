@@ -15,7 +15,8 @@ const useStyles = themed((palette) => ({
     justifyContent: 'space-between',
     backgroundColor: palette.overdue,
   },
-  front: { backgroundColor: palette.raised },
+  // Out of the pointer's reach, or letting go of a mouse button would click the row.
+  front: { backgroundColor: palette.raised, pointerEvents: 'box-only' },
 }));
 
 interface SwipeProps {

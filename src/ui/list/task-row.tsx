@@ -113,7 +113,11 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
       </Touch>
       <Touch
         ref={assignButton}
-        aria-label={strings.row.assign(task.title, assigneeLabel(task.assignee, settings))}
+        aria-label={strings.row.assign(
+          task.title,
+          assigneeLabel(task.assignee, settings),
+          view.badges.map(({ initial }) => initial).join(' '),
+        )}
         onPress={() => actions.assign(task, assignButton.current)}
         style={[styles.assign, styles.ruled, task.assignee === 'both' && styles.both]}
       >

@@ -78,7 +78,7 @@ export function ListsScreen(): ReactNode {
                 </Type>
               </Touch>
               <IconButton
-                icon="pencil-outline"
+                icon="pencil"
                 tone="muted"
                 label={words.rename(list.title)}
                 onPress={() => setAsking({ to: 'rename', list })}

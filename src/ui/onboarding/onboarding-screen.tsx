@@ -37,7 +37,7 @@ export function OnboardingScreen(): ReactNode {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.welcome}>
           <Emblem />
-          <Type variant="display" role="heading">
+          <Type variant="display" role="heading" aria-level={1}>
             {words.heading}
           </Type>
           <Type tone="muted">{words.intro}</Type>

@@ -16,7 +16,6 @@ const useStyles = themed((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
   },
   primary: { backgroundColor: palette.accent },
   soft: { backgroundColor: palette.accentSoft },
@@ -34,17 +33,14 @@ interface ButtonProps {
   /** For screen readers, where the label alone would not say enough. */
   name?: string;
   kind?: keyof typeof TONES;
-  icon?: IconName;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, name, kind = 'plain', icon, ...props }: ButtonProps): ReactNode {
+export function Button({ label, name, kind = 'plain', ...props }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <Touch {...props} aria-label={name} style={[styles.button, styles[kind], props.style]}>
-      {icon && <Icon name={icon} color={palette[TONES[kind]]} size={20} />}
       <Type variant="strong" tone={TONES[kind]} style={styles.label}>
         {label}
       </Type>

@@ -1,26 +1,18 @@
 const CIRCLE = 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18z';
-const CALENDAR =
-  'M6 5h12a2 2 0 0 1 2 2v11a2 2 0 0 1-2 2H6a2 2 0 0 1-2-2V7a2 2 0 0 1 2-2zM4 10h16M8 3v4M16 3v4';
 
-/** Strokes on a 24-unit square. The hyphenated names are the ones that the pickers ask for. */
+/** Strokes on a 24-unit square. */
 export const ICON_PATHS = {
   alert: `${CIRCLE}M12 7.5v5.5M12 16.4v.1`,
   bell: 'M5 17h14l-1.7-2.6V10a5.3 5.3 0 0 0-10.6 0v4.4zM10.3 20h3.4',
-  calendar: CALENDAR,
-  'calendar-blank': CALENDAR,
   chart: 'M6 19v-6M12 19V5M18 19v-9',
   check: 'M5.5 12.5l4.3 4.3 8.7-9.3',
   'chevron-down': 'M6.5 9.5l5.5 5.5 5.5-5.5',
   'chevron-left': 'M14.5 5.5L8 12l6.5 6.5',
-  'chevron-right': 'M9.5 5.5L16 12l-6.5 6.5',
-  'chevron-up': 'M6.5 14.5L12 9l5.5 5.5',
-  'clock-outline': `${CIRCLE}M12 7v5l3.2 2`,
   close: 'M6.5 6.5l11 11M17.5 6.5l-11 11',
-  'keyboard-outline': 'M3 6.5h18v11H3zM7 10.5h.1M12 10.5h.1M17 10.5h.1M8.5 14h7',
   lock: 'M6 11h12v9H6zM8.5 11V8a3.5 3.5 0 0 1 7 0v3',
   minus: 'M5.5 12h13',
   more: 'M5 11a1 1 0 1 0 .1 0zM12 11a1 1 0 1 0 .1 0zM19 11a1 1 0 1 0 .1 0z',
-  'pencil-outline': 'M4.5 19.5l1-4.2L16 4.8l3.2 3.2L8.7 18.5zM13.8 7l3.2 3.2',
+  pencil: 'M4.5 19.5l1-4.2L16 4.8l3.2 3.2L8.7 18.5zM13.8 7l3.2 3.2',
   person: 'M12 5a3.3 3.3 0 1 0 .1 0zM5.5 19.5c.6-3 3-4.7 6.5-4.7s5.9 1.7 6.5 4.7',
   plus: 'M12 5.5v13M5.5 12h13',
   repeat:

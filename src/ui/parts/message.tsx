@@ -28,7 +28,7 @@ export function Message({ icon, heading, lines = [], children }: MessageProps): 
         <Icon name={icon} size={32} color={usePalette().accent} />
       </View>
       {heading && (
-        <Type variant="title" role="heading" style={styles.text}>
+        <Type variant="title" role="heading" aria-level={1} style={styles.text}>
           {heading}
         </Type>
       )}

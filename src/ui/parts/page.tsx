@@ -53,7 +53,7 @@ export function Page({ heading, footer, scrollRef, children }: PageProps): React
     <Screen>
       <View style={styles.header}>
         <IconButton icon="chevron-left" label={strings.actions.back} onPress={goBack} />
-        <Type variant="title" role="heading" style={styles.heading}>
+        <Type variant="title" role="heading" aria-level={1} style={styles.heading}>
           {heading}
         </Type>
       </View>

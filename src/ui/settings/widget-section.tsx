@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { TEXT_SIZES } from '../../core/model';
@@ -47,6 +48,7 @@ export function WidgetSection(): ReactNode {
       <Wallpaper
         snapshot={snapshot}
         now={state.now.at}
+        onOpen={router.dismissTo}
         onSetDone={(taskId, done) => dispatch({ type: 'setDone', taskId, done })}
         style={styles.wallpaper}
       />

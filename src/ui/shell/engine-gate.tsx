@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { SplashScreen } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { Engine } from '../../engine/engine';
@@ -28,7 +29,7 @@ export function EngineGate({ children }: { children: ReactNode }): ReactNode {
   return (
     <StartAfreshContext value={startAfresh}>
       {opened instanceof OpenError ? (
-        <StorageFaultScreen error={opened} onRetry={() => open()} />
+        <StorageFaultScreen error={opened} onRetry={() => void reloadAppAsync()} />
       ) : (
         opened && <EngineContext value={opened}>{children}</EngineContext>
       )}

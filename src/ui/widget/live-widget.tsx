@@ -8,11 +8,12 @@ import { Wallpaper } from './wallpaper';
 
 interface LiveWidgetProps {
   page: WidgetPage;
+  onOpen(path: string): void;
   style: StyleProp<ViewStyle>;
 }
 
 /** The browser's widget. Like the one on iOS, it knows only the snapshot and its own queue. */
-export function LiveWidget({ page, style }: LiveWidgetProps): ReactNode {
+export function LiveWidget({ page, ...props }: LiveWidgetProps): ReactNode {
   const [minute, setMinute] = useState(Date.now);
   useEachMinute(useCallback(() => setMinute(Date.now()), []));
   const snapshotJson = useSyncExternalStore(page.subscribe, page.readSnapshot);
@@ -25,7 +26,7 @@ export function LiveWidget({ page, style }: LiveWidgetProps): ReactNode {
       taps={taps}
       now={minute}
       onSetDone={(taskId, done) => page.queueTap({ taskId, done })}
-      style={style}
+      {...props}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Instant } from '../../core/model';
@@ -22,10 +21,10 @@ const useStyles = themed((palette) => ({
   hill: {
     position: 'absolute',
     top: '55%',
-    left: '-30%',
-    width: '190%',
-    height: '120%',
-    borderRadius: 2000,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: 2000,
     backgroundColor: palette.wallpaperHill,
   },
 }));
@@ -35,6 +34,7 @@ interface WallpaperProps {
   taps?: readonly Tap[];
   now: Instant;
   onSetDone(taskId: string, done: boolean): void;
+  onOpen(path: string): void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +44,7 @@ export function Wallpaper({
   taps = [],
   now,
   onSetDone,
+  onOpen,
   style,
 }: WallpaperProps): ReactNode {
   const styles = useStyles();
@@ -67,7 +68,7 @@ export function Wallpaper({
           size={size}
           scheme={scheme}
           onSetDone={onSetDone}
-          onOpen={(path) => router.dismissTo(path)}
+          onOpen={onOpen}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDevice } from '../shell/context';
@@ -12,5 +13,8 @@ const styles = StyleSheet.create({ aside: { width: ASIDE_WIDTH } });
 export function WidgetAside(): ReactNode {
   const { widgetPage } = useDevice();
   const hasRoom = useWindowDimensions().width >= COLUMN_WIDTH + ASIDE_WIDTH;
-  return widgetPage && hasRoom && <LiveWidget page={widgetPage} style={styles.aside} />;
+  return (
+    widgetPage &&
+    hasRoom && <LiveWidget page={widgetPage} onOpen={router.dismissTo} style={styles.aside} />
+  );
 }

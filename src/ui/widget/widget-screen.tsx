@@ -16,8 +16,8 @@ export function WidgetScreen(): ReactNode {
   if (!widgetPage) return <Redirect href="/" />;
   return (
     <>
-      <LiveWidget page={widgetPage} style={styles.wallpaper} />
-      <Type variant="caption" tone="muted" role="heading" style={styles.caption}>
+      <LiveWidget page={widgetPage} onOpen={widgetPage.openApp} style={styles.wallpaper} />
+      <Type variant="caption" tone="muted" role="heading" aria-level={1} style={styles.caption}>
         {strings.widget.caption}
       </Type>
     </>

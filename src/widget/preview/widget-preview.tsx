@@ -114,7 +114,7 @@ interface WidgetPreviewProps {
   size: WidgetSize;
   scheme: Scheme;
   onSetDone(taskId: string, done: boolean): void;
-  onOpen(path: '/' | typeof ADD_PATH): void;
+  onOpen(path: string): void;
 }
 
 /** The widget in React Native: for Settings, and for the browser. */

@@ -1,0 +1,111 @@
+import js from '@eslint/js';
+import importX from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+/** What each folder under src/ may import from the others. */
+const MAY_IMPORT = {
+  core: [],
+  engine: ['core'],
+  widget: ['core'],
+  platform: [
+    'core',
+    'widget',
+    'engine/ports.ts',
+    'engine/device.ts',
+    'engine/storage/open-error.ts',
+  ],
+  ui: [
+    'core',
+    'widget/preview',
+    'engine/engine.ts',
+    'engine/device.ts',
+    'engine/storage/open-error.ts',
+  ],
+  boot: ['core', 'engine', 'platform', 'widget'],
+  app: ['ui', 'boot'],
+};
+
+const banned = (message, names) =>
+  names.map((name) => {
+    const [property, object] = name.split('.').reverse();
+    return { object, property, message };
+  });
+
+const NOT_IN_HERMES = banned('Hermes lacks this, though Node has it.', [
+  'toSorted',
+  'Object.groupBy',
+  'Intl.Segmenter',
+  'Intl.RelativeTimeFormat',
+  'Intl.Locale',
+]);
+
+export default defineConfig(
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', '**/*.generated.js'] },
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['src/**/*.{ts,tsx}', 'plugins/*.ts'],
+    ignores: ['**/*.test.ts'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { 'import-x': importX, 'react-hooks': reactHooks },
+    settings: {
+      'import-x/resolver-next': [
+        importX.createNodeResolver({ extensions: ['.ts', '.tsx', '.d.ts'] }),
+      ],
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'max-lines': ['error', 280],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+            target: `src/${folder}`,
+            from: 'src',
+            except: [folder, ...allowed],
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.ts', '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-globals': ['error', 'Temporal'],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+      ],
+    },
+  },
+  {
+    files: ['src/core/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'tinybase*'] }],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES,
+        ...banned('The core is given its time and its ids.', ['Date.now', 'Math.random']),
+      ],
+    },
+  },
+);

@@ -1,0 +1,52 @@
+import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import { TARGET, TYPE, usePalette } from '../theme/theme';
+import type { DateFieldProps } from './date-field';
+
+/** While a year is being typed it passes through 0002, 0020 and 0202. */
+const YEARS = { min: '2000-01-01', max: '2199-12-31' };
+
+export function DateField({
+  label,
+  kind,
+  value,
+  opensAtOnce,
+  onChange,
+}: DateFieldProps): ReactNode {
+  const { ink, ground } = usePalette();
+  const input = useRef<HTMLInputElement>(null);
+  // What is typed so far, for as long as it is no whole date or time.
+  const [partial, setPartial] = useState<string | null>(null);
+  useEffect(() => {
+    if (!opensAtOnce) return;
+    input.current?.focus();
+    if (navigator.userActivation.isActive) input.current?.showPicker();
+  }, [opensAtOnce]);
+
+  const style: CSSProperties = {
+    font: `600 ${TYPE.body.fontSize}px system-ui, sans-serif`,
+    boxSizing: 'border-box',
+    minHeight: TARGET,
+    maxWidth: '100%',
+    padding: '0 12px',
+    border: 0,
+    borderRadius: 10,
+    color: ink,
+    background: ground,
+  };
+  return (
+    <input
+      ref={input}
+      type={kind}
+      aria-label={label}
+      required
+      {...(kind === 'date' && YEARS)}
+      value={partial ?? value}
+      onChange={({ target }) => {
+        setPartial(target.validity.valid ? null : target.value);
+        if (target.validity.valid) onChange(target.value);
+      }}
+      onBlur={() => setPartial(null)}
+      style={style}
+    />
+  );
+}
