@@ -76,8 +76,9 @@ test('two quick deletes can both be undone, a short swipe does nothing, and Undo
   await app.button('Undo').click();
   await app.expectRows(['a', 'b', 'c']);
 
+  await app.open('a');
   await page.clock.pauseAt(at('2027-01-06 10:00'));
-  await app.swipe('a');
+  await app.button('Delete').click();
   await page.clock.runFor(4800);
   await expect(app.button('Undo')).toBeVisible();
   await page.clock.runFor(400);

@@ -48,6 +48,7 @@ export class Engine {
   private readonly listeners = new Set<() => void>();
   private remindersAreStale = true;
   private current: EngineState;
+  private published: EngineState | null = null;
 
   /** Resolves with the widget's waiting taps applied. Saving them follows: see `settled`. */
   static async open(ports: Ports): Promise<Engine> {
@@ -86,7 +87,11 @@ export class Engine {
   /** Takes effect at once. The save, the widget and the reminders follow: see `settled`. */
   readonly dispatch = (command: Command): Decision => {
     const decision = this.apply(command);
-    if (decision.writes.length > 0) void this.loop.run();
+    if (decision.writes.length > 0) {
+      // A tab may close before the save ends, and must not leave its widget behind.
+      if (this.storage.isJournaled()) void this.publish();
+      void this.loop.run();
+    }
     return decision;
   };
 
@@ -159,6 +164,14 @@ export class Engine {
     }
   }
 
+  private publish(): Promise<string | null> {
+    const state = this.current;
+    return failureOf(async () => {
+      if (state !== this.published) await this.ports.widget.publish(this.snapshotOf(state));
+      this.published = state;
+    });
+  }
+
   private async reconcile(): Promise<string | null> {
     if (!this.remindersAreStale) return null;
     this.remindersAreStale = false;
@@ -172,9 +185,7 @@ export class Engine {
     const saveFailure = await failureOf(() => this.storage.save());
     if (saveFailure !== this.current.saveFailure) this.update({ saveFailure });
     // A snapshot acknowledges taps, so none goes out until they are on disk.
-    const widgetFailure =
-      saveFailure ??
-      (await failureOf(() => this.ports.widget.publish(this.snapshotOf(this.current))));
+    const widgetFailure = saveFailure ?? (await this.publish());
     const reminderFailure = await this.reconcile();
     if (reminderFailure !== this.current.reminderFailure) this.update({ reminderFailure });
     return (drainFailure ?? widgetFailure ?? reminderFailure) === null;

@@ -14,7 +14,8 @@ export interface Connection {
 /** A note that can be written without waiting, for a platform that may not wait for a save. */
 export interface Journal {
   read(): string | null;
-  write(text: string | null): void;
+  /** False where the note could not be kept. */
+  write(text: string | null): boolean;
 }
 
 export interface DatabasePort {

@@ -37,9 +37,11 @@ const journal: Journal = {
     try {
       if (text === null) localStorage.removeItem(key);
       else localStorage.setItem(key, text);
+      return true;
     } catch {
       // Too large to note. An older note must not outlive the save that follows.
       localStorage.removeItem(key);
+      return false;
     }
   },
 };

@@ -176,7 +176,7 @@ test('a change noted in the journal survives a process that never got to save it
   rig,
 }) => {
   let note = null;
-  rig.ports.database.journal = { read: () => note, write: (text) => (note = text) };
+  rig.ports.database.journal = { read: () => note, write: (text) => ((note = text), true) };
   const [gone, ticked] = await (await rig.restart()).addAll(['gone', 'ticked']);
   rig.before.sql = () => Promise.reject(new Error('The tab is closing.'));
   await rig.do({ type: 'deleteTasks', taskIds: [gone] });

@@ -14,6 +14,8 @@ export interface Storage {
   readonly household: Household;
   /** Changes the household at once. The rows count as unsaved until a save has committed them. */
   write(writes: readonly Write[]): void;
+  /** Whether the journal holds all that is unsaved, so that none of it can be lost. */
+  isJournaled(): boolean;
   save(): Promise<void>;
   close(): Promise<void>;
 }
@@ -36,7 +38,10 @@ async function load(db: Connection, journal: Journal | undefined, now: Instant):
   }
 
   const unsaved = new Map<string, UnsavedRow>();
-  const noteUnsaved = (): void => journal?.write(journalText([...unsaved.values()]));
+  let isJournaled = false;
+  const noteUnsaved = (): void => {
+    isJournaled = journal?.write(journalText([...unsaved.values()])) ?? false;
+  };
 
   const storage: Storage = {
     household,
@@ -53,6 +58,7 @@ async function load(db: Connection, journal: Journal | undefined, now: Instant):
       });
       noteUnsaved();
     },
+    isJournaled: () => isJournaled,
     async save() {
       if (unsaved.size === 0) return;
       const saving = [...unsaved];
