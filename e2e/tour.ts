@@ -60,7 +60,7 @@ export async function tour(app, visit, { long = false } = {}) {
   await button('Share text').waitFor();
   await stop('recap');
   await page.goto('/settings');
-  await page.getByTestId('widget').waitFor();
+  await page.getByTestId('widget').first().waitFor();
   await stop('settings');
   await page.getByRole('slider').fill('0');
   await app.toggle('Personalised ads').scrollIntoViewIfNeeded();

@@ -148,7 +148,7 @@ test('our Swift and Java, and every such file that we patch, parse', async () =>
     'android/app/src/main/java/chores/WidgetClock.java',
     'ios/ChoresforTwo/AppDelegate.swift',
   ];
-  expect(files).toHaveLength(8);
+  expect(files).toHaveLength(9);
   const parser = new Parser();
   for (const file of files) {
     parser.setLanguage(

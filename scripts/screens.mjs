@@ -4,6 +4,7 @@ import { appOn } from '../e2e/app.ts';
 import { tour } from '../e2e/tour.ts';
 import { launchOptions } from './chromium.mjs';
 import { serveDist } from './serve.mjs';
+import { photographWidget, WIDGET_SIZES } from './widget-photo.mjs';
 
 const SETTINGS = {
   '390-light': { width: 390, height: 844, colorScheme: 'light' },
@@ -31,7 +32,15 @@ await Promise.all(
     let count = 10;
     const shoot = (state) =>
       page.screenshot({ path: `test-results/screens/${name}/${count++}-${state}.png` });
-    await tour(appOn(page), shoot, { long }).finally(() => browser.close());
+    await tour(appOn(page), shoot, { long });
+    for (const [family, size] of Object.entries(WIDGET_SIZES)) {
+      await photographWidget(
+        page,
+        size,
+        `test-results/screens/${name}/${count++}-widget-${family}.png`,
+      );
+    }
+    await browser.close();
   }),
 );
 server.close();

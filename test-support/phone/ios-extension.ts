@@ -5,6 +5,13 @@ import { contextOn } from './clock';
 const copy = (value) => JSON.parse(JSON.stringify(value));
 let script;
 
+/** As on a phone that is 390 points wide. */
+const SIZES = {
+  systemSmall: { width: 158, height: 158 },
+  systemMedium: { width: 338, height: 158 },
+  systemLarge: { width: 338, height: 354 },
+};
+
 /** UserDefaults throws on a null. */
 function storable(props) {
   if (/[:,[]null/.test(JSON.stringify(props).replace(/"(\\.|[^"\\])*"/g, '""'))) {
@@ -47,12 +54,13 @@ export class IosExtension {
 
   call(name, environment) {
     if (!this.context) this.restart();
-    const defaults = {
+    const given = {
       widgetFamily: 'systemLarge',
       colorScheme: 'light',
       timestamp: this.phone.now,
+      ...environment,
     };
-    return copy(this.context[name](this.props(), { ...defaults, ...environment }));
+    return copy(this.context[name]({ ...this.props(), size: SIZES[given.widgetFamily] }, given));
   }
 
   render = (environment) => this.call('__expoWidgetRender', environment);

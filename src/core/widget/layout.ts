@@ -31,10 +31,11 @@ const BOTTOM_MARGIN = 5;
 const ROW_FONT: Record<TextSize, number> = { S: 13, M: 15, L: 18 };
 
 export function widgetMetrics(textSize: TextSize, size: WidgetSize): WidgetMetrics {
-  // Past this, not even one row would fit under the heading of the smallest widget.
-  const rowFont = Math.round(Math.min(ROW_FONT[textSize] * size.fontScale, size.height / 5.5));
+  // Past this, a small widget would have no room for a row under its heading, or a word in a row.
+  const largest = Math.min(size.height / 5.5, size.width / 8.5);
+  const rowFont = Math.round(Math.min(ROW_FONT[textSize] * size.fontScale, largest));
   const smallFont = Math.round(rowFont * 0.78);
-  const stacked = size.width < rowFont * 17;
+  const stacked = size.width < rowFont * 19.3;
   const twoLines = Math.round((rowFont + smallFont) * 1.2);
   // The smallest widgets give up some of their tap height, to show three rows and not two.
   const isLow = size.height < 200;

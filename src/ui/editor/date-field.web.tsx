@@ -23,7 +23,7 @@ export function DateField({
   }, [opensAtOnce]);
 
   const style: CSSProperties = {
-    font: `600 ${TYPE.body.fontSize}px system-ui, sans-serif`,
+    font: `600 ${TYPE.body.fontSize}px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif`,
     boxSizing: 'border-box',
     minHeight: TARGET,
     maxWidth: '100%',

@@ -6,6 +6,7 @@ import { strings } from '../../core/strings';
 import { Choices } from '../parts/choices';
 import { Line, Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
+import { useIsNarrow } from '../theme/theme';
 import { DateField } from './date-field';
 import type { DraftProps } from './draft';
 
@@ -22,6 +23,7 @@ function suggestedTime(day: Day | null, now: Moment): Time {
 export function DueSection({ draft, result, now, locale, change }: DraftProps): ReactNode {
   // Counts presses of "Pick date" in a row. Each makes a new field, which opens its picker.
   const [picks, setPicks] = useState(0);
+  const share = useIsNarrow() ? ('45%' as const) : undefined;
   const { dueDate, repeat } = draft;
   const { dueTime } = result;
   const tomorrow = plusDays(now.day, 1);
@@ -53,7 +55,7 @@ export function DueSection({ draft, result, now, locale, change }: DraftProps): 
           { value: now.day, label: strings.dates.today },
           { value: tomorrow, label: strings.dates.tomorrow },
           { value: PICK, label: words.pickDate },
-        ]}
+        ].map((choice) => ({ ...choice, share }))}
         chosen={isPicked ? PICK : dueDate}
         onChoose={choose}
       />

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { dayLabel, dayOfMonth, weekdayName, weekdaysInOrder } from '../../core/date-labels';
 import { LIMITS, type Day, type Locale, type Repeat } from '../../core/model';
 import { describeRepeat } from '../../core/repeat-words';
@@ -9,11 +8,9 @@ import { repeatProblem } from '../../core/task-edit';
 import { Choices } from '../parts/choices';
 import { Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
+import { useIsNarrow } from '../theme/theme';
 import type { DraftProps } from './draft';
 import { Stepper } from './stepper';
-
-/** Seven toggles keep their full size on one line from this window width. */
-const WIDTH_FOR_A_WEEK = 380;
 
 const words = strings.editor;
 
@@ -37,7 +34,7 @@ interface RuleProps {
 }
 
 function RuleControls({ repeat, locale, onChange }: RuleProps): ReactNode {
-  const share = useWindowDimensions().width < WIDTH_FOR_A_WEEK ? '22%' : '10%';
+  const share = useIsNarrow() ? '22%' : '10%';
   return (
     <>
       {repeat.kind === 'weekly' && (

@@ -11,7 +11,7 @@ const useStyles = themed((palette) => ({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingVertical: 8 },
   heading: { flex: 1 },
-  content: { padding: GUTTER, paddingTop: 4, gap: 18 },
+  content: { flexGrow: 1, padding: GUTTER, paddingTop: 4, gap: 18 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

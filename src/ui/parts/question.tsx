@@ -7,9 +7,9 @@ import { Type } from './type';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { borderRadius: 20, width: '88%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center' },
+  dialog: { borderRadius: 20, width: '92%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center' },
   content: { paddingHorizontal: 20, paddingBottom: 12, gap: 12 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });
 
 interface QuestionProps {

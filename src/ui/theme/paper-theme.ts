@@ -4,7 +4,8 @@ import { TYPE } from './theme';
 
 export function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
   const palette = PALETTES[scheme];
-  const { raised } = palette;
+  // A shadow does not show in the dark, so what floats there is lighter.
+  const raised = scheme === 'dark' ? palette.sunken : palette.raised;
   const fonts = Object.entries(base.fonts).map(([name, font]) => [
     name,
     { ...font, fontFamily: 'System', letterSpacing: 0 },

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 import { PALETTES, type Palette, type Scheme } from '../../core/palette';
 import { ownTextScale } from './text-scale';
 
@@ -30,6 +30,11 @@ export const TYPE = {
   caption: font(CAPTION.size, CAPTION.height, '400'),
   captionStrong: font(CAPTION.size, CAPTION.height, '600'),
 };
+
+/** Whether the window is too narrow for four words, or seven toggles, on one line. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < 380;
+}
 
 export function useScheme(): Scheme {
   return useContext(SchemeContext);

@@ -9,12 +9,8 @@ import { IosWidget } from './ios-widget';
 import { press } from './press';
 import type { WidgetProps } from './props';
 
-/** The extension is not told its size. These are the smallest of any phone that runs iOS 17. */
-const SIZES: Record<string, { width: number; height: number }> = {
-  systemSmall: { width: 141, height: 141 },
-  systemMedium: { width: 292, height: 141 },
-  systemLarge: { width: 292, height: 311 },
-};
+/** For the placeholder, which has no props. */
+const SMALLEST = { width: 141, height: 141 };
 
 interface Environment extends WidgetEnvironment {
   /** The target of the button that was pressed. It comes from our patch. */
@@ -25,11 +21,11 @@ interface Environment extends WidgetEnvironment {
 
 /** Runs in the widget extension, with the core bundled in by scripts/ios-layout.js. */
 export default function layout(props: WidgetProps, environment: Environment): ReactElement {
-  const { pressed, date, widgetFamily, colorScheme = 'light', fontScale = 1 } = environment;
+  const { pressed, date, colorScheme = 'light', fontScale = 1 } = environment;
   // The library looks for the pressed button in a fresh drawing, which it may have left.
   if (pressed) return <Button target={pressed} onPress={() => press(props, JSON.parse(pressed))} />;
 
-  const size = { width: 141, height: 141, ...SIZES[widgetFamily], fontScale };
+  const size = { ...(props.size ?? SMALLEST), fontScale };
   const view = widgetView(
     parseSnapshot(props.snapshot),
     parseQueue(props.queue),

@@ -4,6 +4,8 @@ export interface WidgetProps {
   snapshot?: string;
   /** Written by the app, and read by the patched timeline provider. */
   redrawMinutes?: number[];
+  /** In points. Added by the patched timeline provider. */
+  size?: { width: number; height: number };
   /** Written by presses, under a key that the app never writes. */
   queue?: string;
   lastTouch?: { row: number; at: number };
