@@ -52,13 +52,13 @@ export class Reference {
     if (done) {
       task.done = { at, event: `${at} ${task.title} ${task.assignee}` };
       this.events.push(task.done.event);
-      if (repeat?.kind === 'daily') task.done.back = nextDay(day, repeat.every);
+      if (repeat?.kind === 'daily' && repeat.every > 1) task.done.back = nextDay(day, repeat.every);
       else if (repeat) {
-        const isPlainWeekly = repeat.kind === 'weekly' && repeat.every === 1;
+        const isPlain = repeat.kind !== 'monthly' && repeat.every === 1;
         task.done.back = search(
           repeat,
           dueDate,
-          nextDay(isPlainWeekly ? day : later(day, dueDate)),
+          isPlain ? later(nextDay(day), dueDate) : nextDay(later(day, dueDate)),
         );
       }
     } else {

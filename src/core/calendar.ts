@@ -5,6 +5,8 @@ import type { Day, Instant, Time } from './model';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
+/** When a task with a date but no time is due. */
+export const END_OF_DAY: Time = '23:59';
 
 /** An instant together with what the wall clock reads at it. */
 export interface Moment {

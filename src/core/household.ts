@@ -53,6 +53,10 @@ export class WritableHousehold implements Household {
   }
 }
 
+export function lastAppliedTap({ appliedTaps }: Household): string | null {
+  return appliedTaps[appliedTaps.length - 1] ?? null;
+}
+
 export function listsOldestFirst(household: Household): ChoreList[] {
   return [...household.lists.values()].sort(byCreation);
 }

@@ -1,3 +1,4 @@
+import { END_OF_DAY } from './calendar';
 import { ASSIGNEES, type Chore, type SortMode } from './model';
 
 export type Comparer<T> = (a: T, b: T) => number;
@@ -13,7 +14,7 @@ const BY_MODE: Record<SortMode, Comparer<Chore>> = {
   added: () => 0,
   due: (a, b) =>
     compareText(a.dueDate ?? 'undated', b.dueDate ?? 'undated') ||
-    compareText(a.dueTime ?? '23:59', b.dueTime ?? '23:59'),
+    compareText(a.dueTime ?? END_OF_DAY, b.dueTime ?? END_OF_DAY),
   assignee: (a, b) => ASSIGNEES.indexOf(a.assignee) - ASSIGNEES.indexOf(b.assignee),
 };
 

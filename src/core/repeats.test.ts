@@ -92,6 +92,65 @@ test('a new schedule on a ticked repeat decides when it comes back', () => {
   expect(home.goTo('2028-01-01 09:00').task(id).tick).not.toBeNull();
 });
 
+describe('a new rule', () => {
+  test('starts from today, not from the date that the old rule gave', () => {
+    const home = new Home('2027-01-06 09:00');
+    const id = home.add('Chore', { repeat: weekly([1]) });
+    const dates = [weekly([1, 4]), monthly(30), monthly(10), monthly(8), DAILY].map((repeat) => {
+      home.edit(id, { repeat });
+      return home.task(id).dueDate.slice(5);
+    });
+    expect(dates).toEqual(['01-07', '01-30', '01-10', '01-08', '01-06']);
+  });
+
+  test('keeps a start that was chosen, and a missed date that still fits', () => {
+    const home = new Home('2027-01-06 09:00');
+    const ids = ['2027-03-01', '2027-01-04'].map((dueDate) =>
+      home.add('Chore', { repeat: weekly([1]), dueDate }),
+    );
+    ids.forEach((id) => home.edit(id, { repeat: weekly([1, 4]) }));
+    expect(ids.map((id) => home.task(id).dueDate)).toEqual(['2027-03-01', '2027-01-04']);
+  });
+
+  test.each([
+    [weekly([2]), '2027-01-19'],
+    [weekly([1, 3]), '2027-01-18'],
+  ])('never brings a ticked task back in the past: %j', (repeat, backOn) => {
+    const home = new Home('2027-01-11 09:00');
+    const id = home.add('Bins', { repeat: weekly([1]) });
+    home.tick(id);
+    home.goTo('2027-01-14 09:00').edit(id, { repeat });
+    expect(home.task(id).tick.backOn).toBe(backOn);
+  });
+
+  test('that reopens an old tick keeps the turn just chosen, and the old credit', () => {
+    const home = new Home();
+    const id = home.add('Mop', { assignee: 'B' });
+    home.tick(id);
+    home.goTo('2027-01-08 09:00').edit(id, { assignee: 'A', repeat: DAILY, takeTurns: true });
+    expect([home.task(id), home.events()]).toMatchObject([
+      { assignee: 'A', tick: null },
+      [{ assignee: 'B' }],
+    ]);
+  });
+
+  test('of another kind forgets that a tick was early', () => {
+    const home = new Home();
+    const id = home.add('Rent', { repeat: monthly(30) });
+    home.tick(id);
+    home.edit(id, { repeat: DAILY });
+    expect(home.task(id).tick.backOn).toBe('2027-01-07');
+  });
+});
+
+test('a tick does not bring back an occurrence that was skipped', () => {
+  const home = new Home();
+  const id = home.add('Bins', { repeat: weekly([4]) });
+  home.do({ type: 'skip', taskId: id, day: '2027-01-07' });
+  home.tick(id);
+  expect(home.task(id).tick.backOn).toBe('2027-01-14');
+});
+
 describe('take turns', () => {
   const setUp = () => {
     const home = new Home();

@@ -19,9 +19,9 @@ export function asOf<T extends Chore>(chore: T, day: Day): T {
 
 /** The day on which a repeat comes back after a tick that counts for `day`. */
 export function dayBack(repeat: Repeat, dueDate: Day, day: Day): Day {
-  return repeat.kind === 'daily'
-    ? plusDays(day, repeat.every)
-    : occurrenceAfter(repeat, dueDate, day);
+  if (repeat.kind === 'daily' && repeat.every > 1) return plusDays(day, repeat.every);
+  // Never before its own date, which a skip or a late start may have put further off.
+  return laterOf(dueDate, occurrenceAfter(repeat, dueDate, day));
 }
 
 /** Rent paid two days early is paid. Daily and weekly chores only count for the day itself. */

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { RepeatSchema, TaskSchema, type Day, type Task } from './model';
-import { canTakeTurns, dayBack } from './repeats';
-import { firstOccurrence } from './schedule';
+import { shapeProblem } from './json';
+import { RepeatSchema, TaskSchema, type Day, type Repeat, type Task, type Tick } from './model';
+import { asOf, canTakeTurns, dayBack } from './repeats';
+import { firstOccurrence, occurrenceFrom } from './schedule';
 import { strings } from './strings';
 import { cleanText, textProblem } from './text';
 
@@ -39,10 +40,40 @@ export function repeatProblem({ repeat }: Pick<Task, 'repeat'>): string | null {
 
 export function editProblem(task: Task, edit: TaskEdit): string | null {
   const edited = { ...task, ...edit };
-  const problem = textProblem('taskTitle', edited.title) ?? repeatProblem(edited);
-  if (problem) return problem;
-  const [issue] = v.safeParse(TaskSchema, edited).issues ?? [];
-  return issue ? strings.problems.invalid(v.getDotPath(issue) ?? '') : null;
+  return (
+    textProblem('taskTitle', edited.title) ??
+    repeatProblem(edited) ??
+    shapeProblem(TaskSchema, edited)
+  );
+}
+
+/** Where a repeat is due after an edit. `task` is how it stood before. */
+function dueDateFor(repeat: Repeat, asked: Day | null, task: Task, today: Day): Day {
+  const fitted = firstOccurrence(repeat, asked ?? today);
+  const { repeat: before, dueDate } = task;
+  if (!before || !dueDate || asked !== dueDate) return fitted;
+
+  // The date was the old rule's doing, and no choice of the user's, unless it is further off.
+  const isChosen = dueDate > firstOccurrence(before, today);
+  const isSameRule =
+    JSON.stringify({ ...before, every: 0 }) === JSON.stringify({ ...repeat, every: 0 });
+  if (isChosen || isSameRule || (dueDate <= today && fitted === dueDate)) return fitted;
+  const keepsRhythm = repeat.kind === before.kind && repeat.every === before.every;
+  return keepsRhythm ? occurrenceFrom(repeat, dueDate, today) : firstOccurrence(repeat, today);
+}
+
+/** A ticked task's tick under its new schedule, which never brings it back in the past. */
+function rescheduled(tick: Tick, { repeat, dueDate }: Task, before: Task, today: Day): Tick {
+  if (!repeat || !dueDate) return { ...tick, backOn: null };
+  const day = repeat.kind === before.repeat?.kind || tick.day < today ? tick.day : today;
+  const isNewDate = dueDate !== before.dueDate && dueDate > day;
+  const backOn = isNewDate ? dueDate : dayBack(repeat, dueDate, day);
+  if (backOn >= today) return { ...tick, day, backOn };
+  return {
+    ...tick,
+    day,
+    backOn: repeat.kind === 'daily' ? today : occurrenceFrom(repeat, dueDate, today),
+  };
 }
 
 /** The task with the edit in place, and the fields that depend on each other made to agree. */
@@ -50,7 +81,7 @@ export function applyEdit(task: Task, edit: TaskEdit, today: Day): Task {
   const cleared = edit.dueDate === null ? { dueTime: null, reminderOffsetMin: null } : {};
   const next: Task = { ...task, ...cleared, ...edit };
   next.title = cleanText(next.title);
-  if (next.repeat) next.dueDate = firstOccurrence(next.repeat, next.dueDate ?? today);
+  if (next.repeat) next.dueDate = dueDateFor(next.repeat, next.dueDate, task, today);
   if (!next.dueDate) next.dueTime = null;
   if (!next.dueTime) next.reminderOffsetMin = null;
   if (!canTakeTurns(next)) next.takeTurns = false;
@@ -59,14 +90,10 @@ export function applyEdit(task: Task, edit: TaskEdit, today: Day): Task {
   if (dateMoved || next.dueTime !== task.dueTime || next.reminderOffsetMin === null) {
     next.snooze = null;
   }
+  if (!next.tick || !(dateMoved || 'repeat' in edit)) return next;
 
-  const { tick, repeat, dueDate } = next;
-  if (tick && (dateMoved || 'repeat' in edit)) {
-    let backOn: Day | null = null;
-    if (repeat && dueDate) {
-      backOn = dateMoved && dueDate > tick.day ? dueDate : dayBack(repeat, dueDate, tick.day);
-    }
-    next.tick = { ...tick, backOn };
-  }
-  return next;
+  next.tick = rescheduled(next.tick, next, task, today);
+  // If that brings it back at once, a turn that was chosen in this very edit stands.
+  const isTurnChosen = 'assignee' in edit || 'takeTurns' in edit;
+  return { ...asOf(next, today), ...(isTurnChosen && { assignee: next.assignee }) };
 }

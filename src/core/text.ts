@@ -2,7 +2,9 @@ import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { LIMITS } from './model';
 import { strings } from './strings';
 
-const BREAKS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
+export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
+/** What stands for a plain space: line breaks, tabs and the no-break spaces of copied text. */
+const SPACES = new RegExp(`(?:${LINE_BREAK.source}|\\t)+|[\\u00a0\\u2007\\u202f]`, 'g');
 /** Joiners and the two direction marks are not here: emoji and several scripts need them. */
 const CONTROLS = /[\p{Cc}\u200b\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/gu;
 const BLANK = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
@@ -11,7 +13,7 @@ const LONGEST_GRAPHEME = 32;
 
 /** One line as it was typed: trimmed, less control characters. */
 export function cleanText(text: string): string {
-  const cleaned = text.replace(BREAKS, ' ').replace(CONTROLS, '').trim();
+  const cleaned = text.replace(SPACES, ' ').replace(CONTROLS, '').trim();
   return BLANK.test(cleaned) ? '' : cleaned;
 }
 

@@ -1,4 +1,4 @@
-import { HOUR, instantOf, laterOf } from '../calendar';
+import { END_OF_DAY, HOUR, instantOf, laterOf } from '../calendar';
 import { asOf, isOutstanding } from '../repeats';
 import { occurrenceAfter } from '../schedule';
 import { NOTHING, putTask, type CommandOf, type Context, type Decision } from './command';
@@ -24,7 +24,7 @@ export function reminderDone(command: CommandOf<'reminderDone'>, context: Contex
 
   const isOvertaken = task.repeat && occurrenceAfter(task.repeat, day, day) <= today;
   const when = isOvertaken
-    ? { at: instantOf(day, task.dueTime ?? '23:59'), day }
+    ? { at: instantOf(day, task.dueTime ?? END_OF_DAY), day }
     : { at: now, day: task.repeat ? laterOf(day, today) : today };
   return { writes: tickWrites(taskId, { done: true, ...when }, context) };
 }

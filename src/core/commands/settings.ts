@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import { shapeProblem } from '../json';
 import { SettingsSchema, type Settings } from '../model';
 import { strings } from '../strings';
 import { cleanText, textProblem } from '../text';
@@ -6,9 +6,10 @@ import { NOTHING, refuse, type CommandOf, type Context, type Decision } from './
 import { newList } from './lists';
 
 function putSettings(settings: Settings): Decision {
-  const [issue] = v.safeParse(SettingsSchema, settings).issues ?? [];
-  if (issue) return refuse(strings.problems.invalid(v.getDotPath(issue) ?? ''));
-  const problem = textProblem('name', settings.nameA) ?? textProblem('name', settings.nameB);
+  const problem =
+    shapeProblem(SettingsSchema, settings) ??
+    textProblem('name', settings.nameA) ??
+    textProblem('name', settings.nameB);
   if (problem) return refuse(problem);
   const row = { ...settings, nameA: cleanText(settings.nameA), nameB: cleanText(settings.nameB) };
   return { writes: [{ table: 'settings', row }] };

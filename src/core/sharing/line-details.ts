@@ -8,6 +8,8 @@ export const DONE_BOX = '☑';
 export const DASH = ' – ';
 
 const CLOCK = / \d{1,2}[:.]\d\d(\s?[ap]m)?$/i;
+/** "Do., 14. Jan." or "1 janv. 2028", and perhaps a time. */
+const DATE_SHAPE = /^(\S+ \d{1,2}\.? \S+|\d{1,2}\.? \S+ \d{4})( \S+ ?[AP]?M?)?$/;
 const BRACKETS = /^(.+) \((.+?)\)$/;
 
 function fold(text: string): string {
@@ -60,8 +62,8 @@ export function detailsReader(names: Names, locale: Locale): (line: string) => L
     if (dash < 0) return readBrackets(line);
     const before = readBrackets(line.slice(0, dash));
     const label = line.slice(dash + DASH.length);
-    // After an assignee, anything with a number is a date, in whichever language it was written.
-    const isLabel = (before.assignee !== 'none' && /\p{Nd}/u.test(label)) || isDueLabel(label);
+    // After an assignee, what has the shape of a date is one, in whichever language it is.
+    const isLabel = (before.assignee !== 'none' && DATE_SHAPE.test(label)) || isDueLabel(label);
     return isLabel && !label.endsWith(')') ? before : readBrackets(line);
   };
 }

@@ -1,11 +1,10 @@
 import type { NewTask } from '../commands/command';
 import { LIMITS, type Locale, type Names } from '../model';
 import { strings } from '../strings';
-import { cleanText, textProblem } from '../text';
+import { cleanText, LINE_BREAK, textProblem } from '../text';
 import { detailsReader, DONE_BOX, OPEN_BOX } from './line-details';
 
-export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
-const LINE = /[^\n\v\f\r\u0085\u2028\u2029]+/g;
+const LINE = new RegExp(LINE_BREAK.source.replace('[', '[^') + '+', 'g');
 
 /** WhatsApp puts "[06/01/2027, 10:15] Sam: " before each of several copied messages. */
 const CHAT_STAMP =
@@ -39,6 +38,15 @@ function stripMarks(line: string): { text: string; done: boolean; boxed: boolean
   return { text: unbulleted.slice(box?.[0].length ?? 0), done: !!box?.[1], boxed: box !== null };
 }
 
+/** Whether a heading would be taken for an item of the list under it. */
+export function looksLikeItem(line: string): boolean {
+  return stripMarks(line).text !== line;
+}
+
+export function startsWithOurBox(line: string): boolean {
+  return line.startsWith(OPEN_BOX) || line.startsWith(DONE_BOX);
+}
+
 /** Reads several lines as tasks, whichever app spelt them. */
 export function readPastedList(
   text: string,
@@ -55,8 +63,8 @@ export function readPastedList(
 
   const marked = lines.map((line) => ({ ...line, ...stripMarks(line.bare) }));
   const [first, ...others] = marked;
-  const hasHeading =
-    first?.text === first?.bare && others.length > 0 && others.every((l) => l.boxed);
+  const isPlain = first?.text === first?.bare || first?.raw.startsWith('\u2068');
+  const hasHeading = isPlain && others.length > 0 && others.every((l) => l.boxed);
   const items = hasHeading ? others : marked;
   if (items.length > LIMITS.pastedLines) return { refusal };
 
@@ -68,7 +76,7 @@ export function readPastedList(
   };
   for (const { raw, bare, text: rest, done } of items) {
     let task: NewTask = { title: rest, assignee: 'none', done };
-    if (bare.startsWith(OPEN_BOX) || bare.startsWith(DONE_BOX)) {
+    if (startsWithOurBox(bare)) {
       const fenced = cleanText(FENCED_TITLE.exec(raw)?.[1] ?? '');
       const isTitleFenced = fenced !== '' && rest.startsWith(fenced) && /[☐☑]\W?\s\u2068/.test(raw);
       task = isTitleFenced

@@ -3,6 +3,7 @@ import type { Chore, Day, Locale, Names, Person } from '../model';
 import { initialOf, nameOf, peopleOf } from '../people';
 import { isolate, isolateIfRightToLeft } from './isolate';
 import { DASH, detailsReader, DONE_BOX, OPEN_BOX } from './line-details';
+import { looksLikeItem } from './paste';
 
 export interface ShareContext {
   names: Names;
@@ -30,7 +31,7 @@ export function listText(heading: string, chores: readonly Chore[], context: Sha
       dueDate && DASH + isolateIfRightToLeft(dueLabel(dueDate, dueTime, today, locale)),
     ].join('');
   });
-  return [heading, ...lines].join('\n');
+  return [looksLikeItem(heading) ? isolate(heading) : heading, ...lines].join('\n');
 }
 
 /** One person's open chores, with those for both. */

@@ -112,6 +112,22 @@ describe("share text pasted on the partner's phone", () => {
     ]);
   });
 
+  test('is read with no-break spaces, foreign dates, and a heading that looks like a task', () => {
+    const home = new Home();
+    home.add('Bins', { assignee: 'A', dueDate: '2027-01-14', dueTime: '15:00' });
+    for (const tag of ['en-US', 'de-DE', 'fr-FR']) {
+      const text = listText('✅ To do', home.rows(), {
+        names: NAMES,
+        today: home.today,
+        locale: { ...US, tag },
+      });
+      expect(paste(text.replaceAll(' ', '\u00a0')).tasks).toEqual([
+        { title: 'Bins', assignee: 'A', done: false },
+      ]);
+    }
+    expect(titlesIn('☐ Eggs (K) – 12 large')).toEqual(['Eggs (K) – 12 large']);
+  });
+
   test('brings back any title, however much it looks like a label', () => {
     const word = fc.constantFrom(
       'Plan',

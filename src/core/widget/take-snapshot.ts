@@ -1,5 +1,5 @@
 import type { Moment } from '../calendar';
-import type { Household } from '../household';
+import { lastAppliedTap, type Household } from '../household';
 import { compactJson } from '../json';
 import type { Chore, Day, Locale, SortMode, Task } from '../model';
 import { countOpen, firstIndexWhere, listOrder } from '../order';
@@ -75,11 +75,12 @@ function countRest(ordered: readonly Task[], taken: ReadonlySet<Task>): Snapshot
 
 /** `ordered` is the active list as it stands today. There is no snapshot before onboarding. */
 export function takeSnapshot(
-  { settings, lists, appliedTaps }: Household,
+  household: Household,
   ordered: readonly Task[],
   now: Moment,
   locale: Locale,
 ): Snapshot | null {
+  const { settings, lists } = household;
   const list = lists.get(settings.activeListId);
   if (!list) return null;
 
@@ -106,7 +107,7 @@ export function takeSnapshot(
     textSize: settings.widgetTextSize,
     opacity: settings.widgetOpacity,
     locale,
-    acknowledged: appliedTaps[appliedTaps.length - 1] ?? null,
+    acknowledged: lastAppliedTap(household),
     items,
     rest: countRest(ordered, taken),
   };

@@ -30,7 +30,7 @@ export function parseQueue(json: string | null | undefined): Tap[] {
 }
 
 /** The queue only grows at its end, so the id of one tap stands for all taps up to it. */
-export function tapsAfter(taps: readonly Tap[], lastTapId: string | null | undefined): Tap[] {
+export function tapsAfter(taps: readonly Tap[], lastTapId: string | null): Tap[] {
   return taps.slice(taps.findIndex((tap) => tap.id === lastTapId) + 1);
 }
 
