@@ -140,6 +140,18 @@ test('saving does not undo a widget tick that arrived while the editor was open'
   await app.expectRows(['✓b']);
 });
 
+test('an editor left open over midnight saves what it shows', async ({ app, page }) => {
+  await app.add('Dishes');
+  await app.edit('Dishes', 'Sam', 'Daily', 'Take turns');
+  await app.box('Dishes').click();
+  await app.open('Dishes');
+  await page.clock.fastForward('15:01:00');
+  await expect(page.getByRole('radio', { name: 'Kai' })).toBeChecked();
+  await app.choose('Sam');
+  await app.save();
+  await expect(app.box('Dishes')).toHaveAccessibleName('Dishes, Sam, Today, repeats');
+});
+
 test('a link to a task opens it, and one to a deleted task leads back to the list', async ({
   app,
   page,

@@ -85,6 +85,21 @@ test('two quick deletes can both be undone, a short swipe does nothing, and Undo
   await expect(app.button('Undo')).toBeHidden();
 });
 
+test('a double tap ticks one row and undoes one change, and a plain notice leaves Undo alone', async ({
+  app,
+  page,
+}) => {
+  await app.entry.fill('a\nb\nc');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await app.box('a').dblclick({ delay: 80 });
+  await app.expectRows(['b', 'c', '✓a']);
+  await app.swipe('b');
+  await app.menu('Send Kai’s tasks');
+  await expect(page.getByText('Kai has no open tasks')).toBeVisible();
+  await app.button('Undo').dblclick({ delay: 80 });
+  await app.expectRows(['b', 'c', '✓a']);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, isMobile: true });
 

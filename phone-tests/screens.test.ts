@@ -46,6 +46,16 @@ describe.each(BOTH)('the screens on %s', (os) => {
     }
   });
 
+  test('a double tap does not tick the row that moved under the finger', async () => {
+    const phone = await onboarded(os);
+    for (const title of ['a', 'b']) await phone.add(title, { assignee: 'A' });
+    const screen = await launch(phone, '2 open');
+    screen.tap('a, Sam');
+    screen.time -= 1800;
+    screen.tap('b, Sam');
+    expect((await phone.open()).state.rows.map(({ tick }) => !!tick)).toEqual([false, true]);
+  });
+
   test('the first reminder asks for permission; refused, the task is saved and a banner explains', async () => {
     const phone = await onboarded(os);
     Object.assign(phone.notifications, { permission: -1, answer: 0 });
@@ -103,6 +113,15 @@ describe.each(BOTH)('the screens on %s', (os) => {
     [phone.launchUrl] = phone.widget().links;
     const screen = await launch(phone, 'No tasks yet');
     await expect.poll(() => screen.commands).toContainEqual(['Add a task', 'focus']);
+  });
+
+  test('with the app left on another screen, "+" goes back to the list and stacks no second one', async () => {
+    const phone = await onboarded(os);
+    phone.launchUrl = 'choresfortwo:///settings';
+    const screen = await launch(phone, 'Hide completed');
+    phone.runtime.emit('url', { url: phone.widget().links[0] });
+    await expect.poll(() => screen.commands).toContainEqual(['Add a task', 'focus']);
+    expect(screen.ofType(/^RNSScreen$/)).toHaveLength(1);
   });
 
   test('acceptance check 10: the recap goes to the share sheet as a PNG, and as text', async () => {

@@ -2,7 +2,7 @@ import { momentOf, type Moment } from '../core/calendar';
 import type { Command, Decision } from '../core/commands/command';
 import { decide } from '../core/commands/decide';
 import { causeOf } from '../core/errors';
-import { listsOldestFirst, type Household, type Write } from '../core/household';
+import { lastAppliedTap, listsOldestFirst, type Household, type Write } from '../core/household';
 import type { ChoreList, Locale, Settings, Task } from '../core/model';
 import type { Snapshot } from '../core/widget/snapshot';
 import { takeSnapshot } from '../core/widget/take-snapshot';
@@ -158,8 +158,7 @@ export class Engine {
 
   private async drainTaps(): Promise<void> {
     const queue = parseQueue(await this.ports.widget.readQueue());
-    const { appliedTaps } = this.household;
-    for (const tap of tapsAfter(queue, appliedTaps[appliedTaps.length - 1])) {
+    for (const tap of tapsAfter(queue, lastAppliedTap(this.household))) {
       this.apply({ type: 'widgetTap', tap });
     }
   }

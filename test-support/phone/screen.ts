@@ -2,6 +2,7 @@
 export class Screen {
   roots = [];
   commands = [];
+  time = 0;
   laidOut = new Set();
 
   manager() {
@@ -82,7 +83,13 @@ export class Screen {
 
   finger(name, event) {
     const node = this.control(name);
-    const touch = { target: node.tag, identifier: 0, pageX: 1, pageY: 1, timestamp: 1 };
+    const touch = {
+      target: node.tag,
+      identifier: 0,
+      pageX: 1,
+      pageY: 1,
+      timestamp: (this.time += 1000),
+    };
     const touches = event === 'topTouchStart' ? [touch] : [];
     this.send(node, event, { ...touch, touches, changedTouches: [touch] });
   }

@@ -45,7 +45,7 @@ export function DateField(props: DateFieldProps): ReactNode {
   if (Platform.OS === 'ios') {
     return (
       <DateTimePicker
-        aria-label={label}
+        accessibilityLabel={label}
         mode={kind}
         display="compact"
         value={date}

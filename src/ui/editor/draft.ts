@@ -4,6 +4,8 @@ import type { TaskEdit } from '../../core/task-edit';
 
 /** What each section of the editor works on. */
 export interface DraftProps {
+  /** The task as it is saved. */
+  current: Task;
   draft: Task;
   /** The task that saving would give: a repeat has its first day, for one. */
   result: Task;

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { plusDays, type Moment } from '../../core/calendar';
+import { END_OF_DAY, plusDays, type Moment } from '../../core/calendar';
 import { dayOfMonth } from '../../core/date-labels';
 import type { Day, Time } from '../../core/model';
 import { strings } from '../../core/strings';
@@ -17,10 +17,11 @@ const PICK = 'pick';
 function suggestedTime(day: Day | null, now: Moment): Time {
   if (day !== now.day) return '09:00';
   const hour = Number(now.time.slice(0, 2)) + 1;
-  return hour > 23 ? '23:59' : `${String(hour).padStart(2, '0')}:00`;
+  return hour > 23 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:00`;
 }
 
-export function DueSection({ draft, result, now, locale, change }: DraftProps): ReactNode {
+export function DueSection(props: DraftProps): ReactNode {
+  const { current, draft, result, now, locale, change } = props;
   // Counts presses of "Pick date" in a row. Each makes a new field, which opens its picker.
   const [picks, setPicks] = useState(0);
   const share = useIsNarrow() ? ('45%' as const) : undefined;
@@ -31,7 +32,9 @@ export function DueSection({ draft, result, now, locale, change }: DraftProps): 
 
   const setDate = (day: Day | null): void => {
     if (day === null) change({ dueDate: null, dueTime: null, reminderOffsetMin: null });
-    else if (repeat?.kind !== 'monthly' || day === dueDate) change({ dueDate: day });
+    // A monthly rule takes its day from the date only while it is being set up.
+    else if (repeat?.kind !== 'monthly' || current.repeat?.kind === 'monthly')
+      change({ dueDate: day });
     else change({ dueDate: day, repeat: { ...repeat, dayOfMonth: dayOfMonth(day) } });
   };
   const choose = (choice: Day | null): void => {
@@ -65,7 +68,7 @@ export function DueSection({ draft, result, now, locale, change }: DraftProps): 
             key={picks}
             kind="date"
             label={words.date}
-            value={dueDate}
+            value={dueDate === current.dueDate ? (result.dueDate ?? dueDate) : dueDate}
             locale={locale}
             opensAtOnce={picks > 0}
             onChange={setDate}

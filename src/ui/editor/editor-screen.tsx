@@ -1,18 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { asOf } from '../../core/repeats';
 import { strings } from '../../core/strings';
 import { useEngine } from '../shell/context';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { TaskForm } from './task-form';
 
 function Editor({ id }: { id: string }): ReactNode {
-  const { household, state } = useEngine();
-  // The task as it stood on opening. What is saved is the difference from this.
-  const [opened] = useState(() => {
-    const task = household.tasks.get(id);
-    return task && asOf(task, state.now.day);
-  });
+  const { household } = useEngine();
+  // Kept, so that the form stays up while it slides away after Delete.
+  const [opened] = useState(() => household.tasks.get(id));
   return opened ? <TaskForm opened={opened} /> : <NotFoundScreen heading={strings.editor.gone} />;
 }
 

@@ -32,18 +32,20 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
   const notify = useNotify();
   const { askOnce } = useNotificationAccess();
   const { settings, now, locale } = useEngineState((state) => state);
-  const [draft, setDraft] = useState(opened);
+  const [touched, setTouched] = useState<TaskEdit>({});
   const [refusal, setRefusal] = useState<string | null>(null);
   const scroller = useRef<ScrollView>(null);
 
   const taskId = opened.id;
-  const edit = editedFields(opened, draft);
+  // What has not been touched follows the task, through a widget tick or a midnight.
+  const current = asOf(engine.household.tasks.get(taskId) ?? opened, now.day);
+  const draft = { ...current, ...touched };
+  const edit = editedFields(current, draft);
   const isEdited = Object.keys(edit).length > 0;
   const titleProblem = textProblem('taskTitle', draft.title);
-  const current = asOf(engine.household.tasks.get(taskId) ?? opened, now.day);
   const result = repeatProblem(draft) ? draft : applyEdit(current, edit, now.day);
   const change = (changed: TaskEdit): void => {
-    setDraft((before) => ({ ...before, ...changed }));
+    setTouched((before) => ({ ...before, ...changed }));
     setRefusal(null);
   };
 
@@ -74,7 +76,7 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
     leave();
   };
 
-  const sectionProps = { draft, result, now, locale, change };
+  const sectionProps = { current, draft, result, now, locale, change };
   return (
     <Page
       heading={words.heading}
@@ -115,7 +117,7 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
       <DueSection {...sectionProps} />
       <ReminderSection {...sectionProps} />
       <RepeatSection {...sectionProps} />
-      {opened.repeat && draft.repeat && !result.tick && (
+      {current.repeat && draft.repeat && !result.tick && (
         <Button kind="soft" label={words.skip} onPress={skip} />
       )}
       <ListSection {...sectionProps} />

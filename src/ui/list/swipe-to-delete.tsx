@@ -20,6 +20,7 @@ const useStyles = themed((palette) => ({
 }));
 
 interface SwipeProps {
+  /** The first one given is kept. */
   onDelete(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;

@@ -10,7 +10,7 @@ import { Icon } from '../parts/icon';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { themed, usePalette } from '../theme/theme';
-import { ASSIGN_WIDTH, BOTH_WIDTH, CHECK_WIDTH, rowHeight, titleLines } from './row-layout';
+import { ASSIGN_WIDTH, BOTH_WIDTH, CHECK_WIDTH, rowHeight, linesAllowed } from './row-layout';
 import type { RowRoom } from './row-layout';
 import { SwipeToDelete } from './swipe-to-delete';
 import type { RowActions } from './use-row-actions';
@@ -85,7 +85,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
 
   return (
     <SwipeToDelete
-      onDelete={() => actions.remove(task)}
+      onDelete={() => actions.remove(task.id)}
       style={[styles.row, { height: rowHeight(task, room) }]}
     >
       <Touch
@@ -93,7 +93,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
         aria-checked={view.done}
         aria-label={view.label}
         accessibilityActions={DELETE_ACTION}
-        onAccessibilityAction={() => actions.remove(task)}
+        onAccessibilityAction={() => actions.remove(task.id)}
         onPress={() => actions.toggle(task)}
         style={styles.check}
       >
@@ -104,7 +104,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
       <Touch onPress={() => actions.edit(task)} style={[styles.words, styles.ruled]}>
         <Type
           tone={view.done ? 'muted' : 'ink'}
-          numberOfLines={titleLines(task, room)}
+          numberOfLines={linesAllowed(task, room)}
           style={[styles.title, view.done && styles.struck]}
         >
           {task.title}

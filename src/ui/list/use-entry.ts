@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { Decision, NewTask } from '../../core/commands/command';
 import { LIMITS } from '../../core/model';
-import { LINE_BREAK, readPastedList } from '../../core/sharing/paste';
+import { readPastedList, startsWithOurBox } from '../../core/sharing/paste';
 import { strings } from '../../core/strings';
-import { cleanText } from '../../core/text';
+import { cleanText, LINE_BREAK } from '../../core/text';
 import { useEngine } from '../shell/context';
 import { useNotify } from '../shell/notices';
 
@@ -58,9 +58,9 @@ export function useEntry(onAdded: (task: { id: string }) => void): Entry {
       if (isMending || !LINE_BREAK.test(next)) setField({ text: next, problem: null });
       // Some keyboards type a line break where others submit.
       else if (next === `${text}\n`) addLine(text);
-      else if (LINE_BREAK.test(next.trim())) addLines(next);
-      else setField({ text: next.trim(), problem: null });
+      else addLines(next);
     },
-    submit: () => (LINE_BREAK.test(text) ? addLines(text) : addLine(text)),
+    submit: () =>
+      LINE_BREAK.test(text) || startsWithOurBox(text) ? addLines(text) : addLine(text),
   };
 }

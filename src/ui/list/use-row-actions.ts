@@ -13,7 +13,7 @@ export interface RowActions {
   toggle(task: Task): void;
   edit(task: Task): void;
   assign(task: Task, from: View | null): void;
-  remove(task: Task): void;
+  remove(taskId: string): void;
 }
 
 /** One object for all rows and for the life of the list, so that no row renders on its account. */
@@ -41,7 +41,8 @@ export function useRowActions(showMenu: ShowMenu): RowActions {
         }));
         showMenu(from, strings.editor.assignee, items);
       },
-      remove({ id, title }) {
+      remove(id) {
+        const title = engine.household.tasks.get(id)?.title ?? '';
         animateNextMove();
         act({ type: 'deleteTasks', taskIds: [id] }, () => strings.notices.deleted(title));
       },

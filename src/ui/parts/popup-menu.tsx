@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Platform, View, type Role } from 'react-native';
 import { Menu } from 'react-native-paper';
@@ -76,6 +77,7 @@ export function usePopupMenu(): [menu: ReactNode, show: ShowMenu] {
       setOpen({ from, label, items, anchor: { x: x + width, y: y + height } }),
     );
   }, []);
+  useFocusEffect(useCallback(() => () => setOpen(null), []));
   const onClose = (): void => {
     open?.from.focus();
     setOpen(null);

@@ -23,7 +23,13 @@ interface QuestionProps {
 /** A dialog, shown for as long as it is mounted. The Modal keeps keyboard focus inside it. */
 export function Question({ heading, answers, onDismiss, children }: QuestionProps): ReactNode {
   return (
-    <Modal transparent statusBarTranslucent aria-label={heading} onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={heading}
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Dialog visible onDismiss={onDismiss} style={styles.dialog}>

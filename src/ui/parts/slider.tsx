@@ -13,7 +13,7 @@ export function PercentSlider({ label, value, step, onChange }: PercentSliderPro
   const { accent, muted } = usePalette();
   return (
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       step={step}
       minimumValue={0}

@@ -1,8 +1,9 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import type { Command } from '../../core/commands/command';
 import { strings } from '../../core/strings';
+import { Touch } from '../../widget/preview/touch';
 import { Type } from '../parts/type';
 import { useTextScale } from '../theme/text-scale';
 import { COLUMN_WIDTH, TARGET, usePalette } from '../theme/theme';
@@ -13,11 +14,15 @@ const UNDO_MS = 5000;
 const styles = StyleSheet.create({
   snackbar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: 0 },
   bar: { borderRadius: 12, marginHorizontal: 16 },
-  undo: { minHeight: TARGET },
+  content: { marginVertical: 0, marginRight: 0 },
+  line: { minHeight: TARGET + 4, flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1, paddingVertical: 8, paddingRight: 8 },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 16 },
 });
 
 interface Notice {
   key: number;
+  at: number;
   text: string;
   undo?: Command;
 }
@@ -34,18 +39,19 @@ export function useNotify(): Notify {
 /** Shows the latest notice. Undoing it uncovers the one before, so quick changes all come back. */
 export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
   const { dispatch } = useEngine();
-  const { ground } = usePalette();
+  const { ground, accentSoft } = usePalette();
   const aboveFooter = { bottom: TARGET + 20 * useTextScale() };
   const [notices, setNotices] = useState<Notice[]>([]);
   const notify = useCallback<Notify>((text, undo) => {
-    const notice = { key: ++lastKey, text, undo };
-    setNotices((earlier) => [...earlier.filter((other) => other.undo), notice]);
+    const notice = { key: ++lastKey, at: Date.now(), text, undo };
+    const isLive = (other: Notice): boolean => !!other.undo && notice.at - other.at < UNDO_MS;
+    setNotices((earlier) => [...earlier.filter(isLive), notice]);
   }, []);
 
   const latest = notices[notices.length - 1];
+  const uncover = (): void => setNotices(notices.slice(0, -1));
   const undo = (command: Command): void => {
-    // New keys put the earlier notices beyond the dismissal that Paper sends next.
-    setNotices(notices.slice(0, -1).map((notice) => ({ ...notice, key: ++lastKey })));
+    uncover();
     const { refusal } = dispatch(command);
     if (refusal) notify(refusal);
   };
@@ -58,20 +64,23 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
           key={latest.key}
           visible
           duration={UNDO_MS}
-          onDismiss={() => setNotices((all) => all.filter(({ key }) => key > latest.key))}
-          action={
-            latest.undo && {
-              label: strings.actions.undo,
-              contentStyle: styles.undo,
-              onPress: () => latest.undo && undo(latest.undo),
-            }
-          }
+          onDismiss={latest.undo ? () => setNotices([]) : uncover}
           wrapperStyle={[styles.snackbar, aboveFooter]}
           style={styles.bar}
+          contentStyle={styles.content}
         >
-          <Type variant="note" numberOfLines={3} style={{ color: ground }}>
-            {latest.text}
-          </Type>
+          <View style={styles.line}>
+            <Type variant="note" numberOfLines={3} style={[styles.text, { color: ground }]}>
+              {latest.text}
+            </Type>
+            {latest.undo && (
+              <Touch onPress={() => latest.undo && undo(latest.undo)} style={styles.undo}>
+                <Type variant="label" style={{ color: accentSoft }}>
+                  {strings.actions.undo}
+                </Type>
+              </Touch>
+            )}
+          </View>
         </Snackbar>
       )}
     </NotifyContext>

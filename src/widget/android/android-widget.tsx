@@ -41,6 +41,8 @@ function Words(props: {
         backgroundColor: plate,
         borderRadius: 6,
         paddingHorizontal: 4,
+        // Takes back the padding that a TextView puts around its font, or two lines overflow a row.
+        marginVertical: -Math.round((style.fontSize ?? 0) * 0.07),
         color: muted,
         ...style,
       }}
