@@ -56,9 +56,23 @@ function candidates(ordered: readonly Task[], sortMode: SortMode, today: Day): S
   ]);
 }
 
-function itemOf({ listId: _list, snooze: _snooze, ...chore }: Task): Chore {
+interface SizedItem {
+  item: Chore;
+  bytes: number;
+}
+
+/** A change replaces one task, so the next snapshot has all the others ready. */
+const sizedItems = new WeakMap<Task, SizedItem>();
+
+function sizedItemOf(task: Task): SizedItem {
+  const known = sizedItems.get(task);
+  if (known) return known;
+  const { listId: _list, snooze: _snooze, ...chore } = task;
   const tick = chore.tick && { ...chore.tick, eventId: null };
-  return { ...chore, title: shorten(chore.title, TITLE_UNITS), tick };
+  const item = { ...chore, title: shorten(chore.title, TITLE_UNITS), tick };
+  const sized = { item, bytes: new TextEncoder().encode(compactJson(item)).length };
+  sizedItems.set(task, sized);
+  return sized;
 }
 
 function countRest(ordered: readonly Task[], taken: ReadonlySet<Task>): Snapshot['rest'] {
@@ -84,16 +98,15 @@ export function takeSnapshot(
   const list = lists.get(settings.activeListId);
   if (!list) return null;
 
-  const encoder = new TextEncoder();
   const taken = new Set<Task>();
   const items: Chore[] = [];
   let bytes = 0;
   for (const task of candidates(ordered, settings.sortMode, now.day)) {
-    const item = itemOf(task);
-    bytes += encoder.encode(compactJson(item)).length;
+    const sized = sizedItemOf(task);
+    bytes += sized.bytes;
     if (bytes > ITEM_BYTES) break;
     taken.add(task);
-    items.push(item);
+    items.push(sized.item);
   }
 
   return {

@@ -31,6 +31,9 @@ const KEEPS_CELLS = { strictMode: true };
 /** A phone scrolls ahead of its JavaScript, so it needs more rows ready. */
 const SCREENS_DRAWN = Platform.select({ web: 2, default: 5 });
 
+/** The rows know their own heights, so they need no view around them to be measured by. */
+const BareCell = ({ children }: { children: ReactNode }): ReactNode => children;
+
 const keyOf = (task: Task): string => task.id;
 
 interface TaskListProps {
@@ -71,6 +74,7 @@ export function TaskList({ rows, added }: TaskListProps): ReactNode {
         data={rows}
         keyExtractor={keyOf}
         renderItem={renderItem}
+        CellRendererComponent={BareCell}
         getItemLayout={(_rows, index) => {
           const [offset = 0, next = 0] = offsets.slice(index, index + 2);
           return { index, offset, length: next - offset };
