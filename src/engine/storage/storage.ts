@@ -8,7 +8,7 @@ import { journalText, journalWrites, type UnsavedRow } from './journal';
 import { prepareDatabase } from './migrations';
 import { OpenError } from './open-error';
 import { createPersister } from './persister';
-import { decode, encode, rowIdOf, TABLES } from './rows';
+import { decode, encode, rowIdOf, TABLES, type StoredRow, type Table } from './rows';
 
 export interface Storage {
   readonly household: Household;
@@ -37,10 +37,17 @@ async function load(db: Connection, journal: Journal | undefined, now: Instant):
     throw new OpenError('damaged', 'The settings and the lists do not belong together.');
   }
 
-  const unsaved = new Map<string, UnsavedRow>();
+  // Not from the store's own log, which misses the deletion of an event that is not loaded.
+  const unsaved = new Map<string, { table: Table; id: string }>();
+  const unsavedRows = (): UnsavedRow[] =>
+    [...unsaved.values()].map(({ table, id }) => ({
+      table,
+      id,
+      row: store.hasRow(table, id) ? (store.getRow(table, id) as StoredRow) : null,
+    }));
   let isJournaled = false;
   const noteUnsaved = (): void => {
-    isJournaled = journal?.write(journalText([...unsaved.values()])) ?? false;
+    isJournaled = journal?.write(journalText(unsavedRows())) ?? false;
   };
 
   const storage: Storage = {
@@ -52,8 +59,7 @@ async function load(db: Connection, journal: Journal | undefined, now: Instant):
           if (row) store.setRow(table, id, row);
           else store.delRow(table, id);
           household.apply(write);
-          // Not from the store's own log, which misses the deletion of an event that is not loaded.
-          unsaved.set(`${table}/${id}`, { table, id, row });
+          unsaved.set(`${table}/${id}`, { table, id });
         }
       });
       noteUnsaved();
@@ -61,9 +67,10 @@ async function load(db: Connection, journal: Journal | undefined, now: Instant):
     isJournaled: () => isJournaled,
     async save() {
       if (unsaved.size === 0) return;
-      const saving = [...unsaved];
-      await persister.save(saving.map(([, row]) => row));
-      for (const [key, row] of saving) if (unsaved.get(key) === row) unsaved.delete(key);
+      const marks = [...unsaved];
+      await persister.save(unsavedRows());
+      // A row that changed again meanwhile has a new mark, and stays.
+      for (const [key, mark] of marks) if (unsaved.get(key) === mark) unsaved.delete(key);
       noteUnsaved();
     },
     close: () => db.close(),
