@@ -3,7 +3,7 @@ import { journalText } from '../src/engine/storage/journal';
 import { encode, rowIdOf } from '../src/engine/storage/rows';
 import { writesOf } from '../test-support/home';
 
-export const JOURNAL = 'chores.db.unsaved';
+const JOURNAL = 'chores.db.unsaved';
 const ROWS_A_LOAD = 8000;
 
 /** What a person does on the app's screens, by the names that they see. */

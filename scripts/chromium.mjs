@@ -6,7 +6,7 @@ import which from 'which';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The browser in CHROMIUM_PATH, or on PATH, or Playwright's own. */
-export function findChromium() {
+function findChromium() {
   const places = [
     process.env.CHROMIUM_PATH,
     ...NAMES.map((name) => which.sync(name, { nothrow: true })),

@@ -1,7 +1,7 @@
 // A calendar that shares no code with the app's: whole days since 1970, and nothing else.
 
 export const dayNumber = (day) => Date.parse(day) / 86_400_000;
-export const dayNamed = (number) => new Date(number * 86_400_000).toISOString().slice(0, 10);
+const dayNamed = (number) => new Date(number * 86_400_000).toISOString().slice(0, 10);
 export const nextDay = (day, count = 1) => dayNamed(dayNumber(day) + count);
 
 // 1 January 1970 was a Thursday.

@@ -13,10 +13,17 @@ export interface Moment {
   at: Instant;
   day: Day;
   time: Time;
+  /** Minutes from UTC. It changes with the zone, and with the season. */
+  offset: number;
 }
 
 export function momentOf(at: Instant): Moment {
-  return { at, day: dayOf(at), time: lightFormat(at, 'HH:mm') };
+  return {
+    at,
+    day: dayOf(at),
+    time: lightFormat(at, 'HH:mm'),
+    offset: -new Date(at).getTimezoneOffset(),
+  };
 }
 
 export function dayOf(date: Instant | Date): Day {

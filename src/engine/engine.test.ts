@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 import { at, DAILY } from '../../test-support/home';
 import { test } from '../../test-support/rig-test';
+import { moveTo } from '../../test-support/zone';
 import { parseSnapshot } from '../core/widget/snapshot';
 import { parseQueue } from '../core/widget/taps';
 
@@ -73,6 +74,14 @@ test('failing reminders are reported, hold up nothing, and are retried', async (
   await expect
     .poll(() => [rig.held.size, rig.engine.state.reminderFailure], { timeout: 15_000 })
     .toEqual([50, null]);
+});
+
+test('a change of zone under an open screen moves the reminders', async ({ rig }) => {
+  await rig.add('Call', { dueDate: '2027-01-07', dueTime: '12:00', reminderOffsetMin: 0 });
+  moveTo('America/Chicago');
+  rig.engine.moveClock();
+  await rig.engine.settled();
+  expect([...rig.held.values()]).toMatchObject([{ fireAt: Date.UTC(2027, 0, 7, 18) }]);
 });
 
 test('a change leaves every other row the same object, so that no other row renders', async ({

@@ -137,7 +137,7 @@ export class Engine {
   private show(writes: readonly Write[]): void {
     const { household, current } = this;
     const now = momentOf(this.ports.now());
-    const isNewDay = now.day !== current.now.day;
+    const isNewDayOrZone = now.day !== current.now.day || now.offset !== current.now.offset;
     const listsChanged = writes.some((write) => write.table === 'lists');
     this.update({
       settings: household.settings,
@@ -145,7 +145,7 @@ export class Engine {
       rows: this.list.update(household, now.day, writes),
       now,
     });
-    if (isNewDay) {
+    if (isNewDayOrZone) {
       this.remindersAreStale = true;
       void this.loop.run();
     }
@@ -183,7 +183,7 @@ export class Engine {
     const drainFailure = await failureOf(() => this.drainTaps());
     const saveFailure = await failureOf(() => this.storage.save());
     if (saveFailure !== this.current.saveFailure) this.update({ saveFailure });
-    // A snapshot acknowledges taps, so none goes out until they are on disk.
+    // A snapshot acknowledges taps, so none goes out from here until they are on disk.
     const widgetFailure = saveFailure ?? (await this.publish());
     const reminderFailure = await this.reconcile();
     if (reminderFailure !== this.current.reminderFailure) this.update({ reminderFailure });

@@ -10,7 +10,7 @@ import { strings } from '../strings';
 import { fireTime, reminderId, type Reminder } from './reminder';
 
 /** Android holds 50 pending notifications for an app, and iOS 64. */
-export const PLAN_SIZE = 50;
+const PLAN_SIZE = 50;
 
 interface Firing {
   task: Task;

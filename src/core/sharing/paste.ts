@@ -14,6 +14,7 @@ const BULLET =
 const BOX = /^(?:(\[[x✓]\]|[☑☒✓✔✅])|\[ ?\]|[☐□◻⬜🔲])[\ufe0e\ufe0f]?\s*/iu;
 /** Markdown's headings and rules, which give a list its shape but are not on it. */
 const LAYOUT = /^(?:#{1,6}\s.*|[-_*=\s]{3,})$/;
+const LONGEST_LINE = 5000;
 const FENCED_TITLE = /\u2068(.*?)\u2069/;
 
 export interface PastedList {
@@ -26,7 +27,7 @@ export interface PastedList {
 
 function bareLine(line: string): string {
   // Word marks its second level with the letter o and a tab.
-  return cleanText(line.replace(/^\s*o\t/, ''))
+  return cleanText(line.replace(/^o\t/, ''))
     .replace(/^[\u200e\u200f]+/, '')
     .replace(CHAT_STAMP, '');
 }
@@ -56,7 +57,8 @@ export function readPastedList(
   const lines: { raw: string; bare: string }[] = [];
   const refusal = strings.problems.tooManyLines(LIMITS.pastedLines);
   for (const [raw] of text.matchAll(LINE)) {
-    const bare = bareLine(raw);
+    // Cut, so that the patterns stay quick. Such a line is handed back whole.
+    const bare = bareLine(raw.trim().slice(0, LONGEST_LINE));
     if (bare === '' || LAYOUT.test(bare)) continue;
     if (lines.push({ raw, bare }) > LIMITS.pastedLines + 1) return { refusal };
   }
@@ -77,14 +79,15 @@ export function readPastedList(
   for (const { raw, bare, text: rest, done } of items) {
     let task: NewTask = { title: rest, assignee: 'none', done };
     if (startsWithOurBox(bare)) {
-      const fenced = cleanText(FENCED_TITLE.exec(raw)?.[1] ?? '');
+      const fenced = cleanText(FENCED_TITLE.exec(raw.slice(0, LONGEST_LINE))?.[1] ?? '');
       const isTitleFenced = fenced !== '' && rest.startsWith(fenced) && /[☐☑]\W?\s\u2068/.test(raw);
       task = isTitleFenced
         ? { ...readDetails(`…${rest.slice(fenced.length)}`), title: fenced, done }
         : { ...readDetails(rest), done };
     }
     if (cleanText(task.title) === '') continue;
-    if (textProblem('taskTitle', task.title)) list.handedBack.push(raw);
+    if (raw.trim().length > LONGEST_LINE || textProblem('taskTitle', task.title))
+      list.handedBack.push(raw);
     else list.tasks.push(task);
   }
   return list;

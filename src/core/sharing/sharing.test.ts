@@ -87,6 +87,11 @@ describe('a pasted list', () => {
     });
   });
 
+  test('hands back a line of a million characters whole', () => {
+    const huge = `[10:15 ${'1 '.repeat(500_000)}x`;
+    expect(paste(`milk\n${huge}`)).toMatchObject({ tasks: { length: 1 }, handedBack: [huge] });
+  });
+
   test('may have 1,000 lines and no more', () => {
     expect(paste('x\n\n'.repeat(1000)).tasks).toHaveLength(1000);
     expect(paste('x\n'.repeat(1001))).toEqual({
