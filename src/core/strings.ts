@@ -247,6 +247,7 @@ export const strings = {
   lost: {
     crashed: 'Something went wrong',
     crashedAdvice: 'Your list is safe.',
+    cause: (cause: string): string => `Cause: ${cause}`,
     noPage: 'This page does not exist.',
     home: 'Back to the list',
   },

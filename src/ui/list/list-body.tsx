@@ -14,7 +14,7 @@ export function ListBody({ added }: { added: { id: string } | null }): ReactNode
   const hideCompleted = useEngineState((state) => state.settings.hideCompleted);
   const rows = useMemo(() => shownRows(all, hideCompleted), [all, hideCompleted]);
 
-  if (all.length === 0) return <Message icon="pencil" lines={[words.empty]} />;
+  if (all.length === 0) return <Message icon="pencil" text={words.empty} />;
   if (rows.length === 0) {
     const show = (): void =>
       void dispatch({ type: 'editSettings', edit: { hideCompleted: false } });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { strings } from '../../core/strings';
 import { themed, usePalette } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
@@ -8,19 +9,22 @@ import { Type } from './type';
 const useStyles = themed((palette) => ({
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 28, gap: 12 },
   disc: { padding: 18, borderRadius: 40, marginBottom: 4, backgroundColor: palette.accentSoft },
+  actions: { minWidth: 200, maxWidth: '100%', marginTop: 8, gap: 4 },
   text: { textAlign: 'center', maxWidth: 420 },
 }));
 
 interface MessageProps {
   icon: IconName;
   heading?: string;
-  lines?: readonly string[];
+  text?: string;
+  /** An error's own words, for whoever is asked to help. */
+  cause?: string;
   /** What to do next. */
   children?: ReactNode;
 }
 
 /** Fills the room where there is nothing else to show. */
-export function Message({ icon, heading, lines = [], children }: MessageProps): ReactNode {
+export function Message({ icon, heading, text, cause, children }: MessageProps): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.message} keyboardShouldPersistTaps="handled">
@@ -32,12 +36,17 @@ export function Message({ icon, heading, lines = [], children }: MessageProps): 
           {heading}
         </Type>
       )}
-      {lines.filter(Boolean).map((line) => (
-        <Type key={line} tone="muted" style={styles.text}>
-          {line}
+      {text && (
+        <Type tone="muted" style={styles.text}>
+          {text}
         </Type>
-      ))}
-      {children}
+      )}
+      {!!cause && (
+        <Type variant="caption" tone="muted" selectable style={styles.text}>
+          {strings.lost.cause(cause)}
+        </Type>
+      )}
+      <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
 }

@@ -29,7 +29,7 @@ export function RecapScreen(): ReactNode {
   if (recap.total === 0) {
     return (
       <Page heading={words.heading}>
-        <Message icon="chart" lines={[words.empty]} />
+        <Message icon="chart" text={words.empty} />
       </Page>
     );
   }

@@ -15,7 +15,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   };
   return (
     <Frame>
-      <Message icon="alert" heading={crashed} lines={[crashedAdvice, causeOf(error)]}>
+      <Message icon="alert" heading={crashed} text={crashedAdvice} cause={causeOf(error)}>
         <Button kind="primary" label={home} onPress={goHome} />
       </Message>
     </Frame>

@@ -18,7 +18,8 @@ export function StorageFaultScreen({
     <Message
       icon="alert"
       heading={words.headings[error.fault]}
-      lines={[words.advice[error.fault], error.message]}
+      text={words.advice[error.fault]}
+      cause={error.message}
     >
       <Button kind="primary" label={strings.actions.retry} onPress={onRetry} />
       {error.fault === 'damaged' && <StartAfreshButton />}
