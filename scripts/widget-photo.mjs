@@ -11,7 +11,7 @@ export async function photographWidget(page, { width, height }, path) {
   await widget.waitFor();
   await page.addStyleTag({
     content: `h1 { display: none !important }
-      body, body div:not([data-testid=widget], [data-testid=widget] *) { background: none !important }
+      body, body :not([data-testid=widget], [data-testid=widget] *) { background: none !important }
       :root { color-scheme: normal }`,
   });
   // The widget takes the window, less a margin of 16.
