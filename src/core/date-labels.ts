@@ -8,7 +8,6 @@ const DATE_STYLES = {
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'short' },
   weekday: { weekday: 'long' },
-  weekdayShort: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

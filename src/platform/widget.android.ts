@@ -20,8 +20,12 @@ export function sizeOf({ width, height }: WidgetInfo): WidgetSize {
   return { width, height: height - SLACK, fontScale: PixelRatio.getFontScale() };
 }
 
+function drawingOf(info: WidgetInfo, view: WidgetView): string {
+  return JSON.stringify([view, sizeOf(info)]);
+}
+
 export function draw(info: WidgetInfo, view: WidgetView): ReturnType<typeof androidWidget> {
-  drawn.set(info.widgetId, JSON.stringify([view, sizeOf(info)]));
+  drawn.set(info.widgetId, drawingOf(info, view));
   return androidWidget(view);
 }
 
@@ -31,7 +35,7 @@ export const widget: WidgetHost = {
   async publish(snapshot) {
     for (const info of await getWidgetInfo(WIDGET_NAME)) {
       const view = widgetView(snapshot, [], Date.now(), sizeOf(info));
-      if (drawn.get(info.widgetId) === JSON.stringify([view, sizeOf(info)])) continue;
+      if (drawn.get(info.widgetId) === drawingOf(info, view)) continue;
       await requestWidgetUpdateById({ ...info, renderWidget: () => draw(info, view) });
     }
   },

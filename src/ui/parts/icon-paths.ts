@@ -27,10 +27,3 @@ export const ICON_PATHS = {
 };
 
 export type IconName = keyof typeof ICON_PATHS;
-
-export interface IconProps {
-  name: IconName;
-  color: string;
-  size?: number;
-  weight?: number;
-}

@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
-import { ICON_PATHS, type IconProps } from './icon-paths';
+import { ICON_PATHS, type IconName } from './icon-paths';
+import { Path, Svg } from './svg';
+
+const RIGID = { flexShrink: 0 };
+
+interface IconProps {
+  name: IconName;
+  color: string;
+  size?: number;
+  weight?: number;
+}
 
 export function Icon({ name, color, size = 22, weight = 1.9 }: IconProps): ReactNode {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" stroke={color} aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" style={RIGID} aria-hidden>
       <Path
         d={ICON_PATHS[name]}
+        stroke={color}
         strokeWidth={weight}
         strokeLinecap="round"
         strokeLinejoin="round"
