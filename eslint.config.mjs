@@ -17,13 +17,7 @@ const MAY_IMPORT = {
     'engine/device.ts',
     'engine/storage/open-error.ts',
   ],
-  ui: [
-    'core',
-    'widget/preview',
-    'engine/engine.ts',
-    'engine/device.ts',
-    'engine/storage/open-error.ts',
-  ],
+  ui: ['core', 'engine/engine.ts', 'engine/device.ts', 'engine/storage/open-error.ts'],
   boot: ['core', 'engine', 'platform', 'widget'],
   app: ['ui', 'boot'],
 };

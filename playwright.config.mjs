@@ -1,14 +1,14 @@
 import { defineConfig } from '@playwright/test';
 import { ensureChromium, launchOptions } from './scripts/chromium.mjs';
 
-const PORT = 8391;
+const PORT = Number(process.env.TEST_PORT ?? 8391);
 
 ensureChromium();
 // Tests name times on the wall clock, so they share the browser's zone.
 process.env.TZ = 'America/New_York';
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'tests/browser',
   outputDir: 'test-results/browser',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,

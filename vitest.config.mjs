@@ -13,7 +13,7 @@ const project = (name, TZ, test) => ({
 export default defineConfig({
   resolve: {
     alias: {
-      'expo-sqlite': fileURLToPath(new URL('test-support/no-expo-sqlite.ts', import.meta.url)),
+      'expo-sqlite': fileURLToPath(new URL('tests/support/no-expo-sqlite.ts', import.meta.url)),
     },
   },
   test: {
@@ -22,8 +22,8 @@ export default defineConfig({
       project('unit', NEW_YORK, { include: ['{src,plugins}/**/*.test.ts'] }),
       ...OTHER_ZONES.map((zone) => project(zone, zone, { include: ['src/core/**/*.test.ts'] })),
       project('phone', NEW_YORK, {
-        include: ['phone-tests/*.test.ts'],
-        globalSetup: 'test-support/phone/build.ts',
+        include: ['tests/phone/*.test.ts'],
+        globalSetup: 'tests/support/phone/build.ts',
         expect: { poll: { timeout: 10_000 } },
       }),
     ],

@@ -1,9 +1,9 @@
 // Makes the README's picture, and the preview in Android's widget picker, from the web build.
 import { chromium } from '@playwright/test';
-import { appOn } from '../e2e/app.ts';
+import { appOn } from '../tests/browser/app.ts';
 import { PALETTES } from '../src/core/palette.ts';
-import { at } from '../test-support/home.ts';
-import { SAMPLE_TIME, sampleHome } from '../test-support/sample.ts';
+import { at } from '../tests/support/home.ts';
+import { SAMPLE_TIME, sampleHome } from '../tests/support/sample.ts';
 import { launchOptions } from './chromium.mjs';
 import { serveDist } from './serve.mjs';
 import { photographWidget, WIDGET_SIZES } from './widget-photo.mjs';

@@ -1,7 +1,7 @@
 // Photographs every screen at each size, into test-results/screens, for a person to look through.
 import { chromium } from '@playwright/test';
-import { appOn } from '../e2e/app.ts';
-import { tour } from '../e2e/tour.ts';
+import { appOn } from '../tests/browser/app.ts';
+import { tour } from '../tests/browser/tour.ts';
 import { launchOptions } from './chromium.mjs';
 import { serveDist } from './serve.mjs';
 import { photographWidget, WIDGET_SIZES } from './widget-photo.mjs';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAILY, everyDays, Home, monthly, weekly } from '../../test-support/home';
-import { dayNumber, isOnSchedule } from '../../test-support/plain-calendar';
+import { DAILY, everyDays, Home, monthly, weekly } from '../../tests/support/home';
+import { dayNumber, isOnSchedule } from '../../tests/support/plain-calendar';
 import { plusDays } from './calendar';
 import { occurrenceFrom } from './schedule';
 

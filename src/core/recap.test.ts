@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAILY, Home } from '../../test-support/home';
+import { DAILY, Home } from '../../tests/support/home';
 import { recapOf, recapText } from './recap';
 
 const recapIn = (home) => recapOf(home.events(), home.household.settings, home.now);

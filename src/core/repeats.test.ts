@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { at, DAILY, everyDays, Home, monthly, US, weekly } from '../../test-support/home';
+import { at, DAILY, everyDays, Home, monthly, US, weekly } from '../../tests/support/home';
 import { describeRepeat } from './repeat-words';
 
 // 4 January 2027 is a Monday.

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { Home, US } from '../../test-support/home';
+import { Home, US } from '../../tests/support/home';
 import { momentOf } from './calendar';
 import { dueLabel, weekdaysInOrder } from './date-labels';
 import { initialOf } from './people';

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { at, DAILY } from '../../test-support/home';
-import { test } from '../../test-support/rig-test';
-import { moveTo } from '../../test-support/zone';
+import { at, DAILY } from '../../tests/support/home';
+import { test } from '../../tests/support/rig-test';
+import { moveTo } from '../../tests/support/zone';
 import { parseSnapshot } from '../core/widget/snapshot';
 import { parseQueue } from '../core/widget/taps';
 

@@ -1,10 +1,10 @@
 import { deepStrictEqual } from 'node:assert';
 import { expect, test } from 'vitest';
-import { nextDay } from '../../test-support/plain-calendar';
-import { chance } from '../../test-support/random';
-import { Reference } from '../../test-support/reference';
-import { Rig } from '../../test-support/rig';
-import { moveTo } from '../../test-support/zone';
+import { nextDay } from '../../tests/support/plain-calendar';
+import { chance } from '../../tests/support/random';
+import { Reference } from '../../tests/support/reference';
+import { Rig } from '../../tests/support/rig';
+import { moveTo } from '../../tests/support/zone';
 
 const STEPS = Number(process.env.MODEL_STEPS ?? 6000);
 const FIRST_SEED = Number(process.env.MODEL_SEED ?? 1);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { chance } from '../../test-support/random';
-import { Rig } from '../../test-support/rig';
+import { chance } from '../../tests/support/random';
+import { Rig } from '../../tests/support/rig';
 
 const withoutIds = ({ id: _id, listId: _list, taskId: _task, tick, ...rest }) => ({
   ...rest,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DAILY, Home, weekly } from '../../../test-support/home';
+import { DAILY, Home, weekly } from '../../../tests/support/home';
 import { editedFields } from '../task-edit';
 
 const addMany = (home, count) =>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { at, DAILY, Home, US, weekly } from '../../../test-support/home';
-import { moveTo } from '../../../test-support/zone';
+import { at, DAILY, Home, US, weekly } from '../../../tests/support/home';
+import { moveTo } from '../../../tests/support/zone';
 import { remindersEndedBy } from './ended';
 import { reminderChanges } from './reconcile';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { Home, US } from '../../../test-support/home';
+import { Home, US } from '../../../tests/support/home';
 import { readPastedList } from './paste';
 import { listText, openChoresFor } from './share-text';
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { generatedHome } from '../../../test-support/generated';
-import { at, DAILY, Home } from '../../../test-support/home';
+import { generatedHome } from '../../../tests/support/generated';
+import { at, DAILY, Home } from '../../../tests/support/home';
 import { plusDays } from '../calendar';
 import { compactJson } from '../json';
 import { PALETTES } from '../palette';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
 import { expect } from 'vitest';
-import { test } from '../../../test-support/rig-test';
+import { test } from '../../../tests/support/rig-test';
 
 const WRITER = path.resolve('node_modules/.cache/endless-writer.mjs');
 
@@ -12,13 +12,13 @@ test('200 kills mid-save lose nothing acknowledged, and part no tick from its ev
 }) => {
   await rig.close();
   buildSync({
-    entryPoints: ['test-support/endless-writer.ts'],
+    entryPoints: ['tests/support/endless-writer.ts'],
     outfile: WRITER,
     bundle: true,
     platform: 'node',
     format: 'esm',
     external: ['better-sqlite3'],
-    alias: { 'expo-sqlite': './test-support/no-expo-sqlite.ts' },
+    alias: { 'expo-sqlite': './tests/support/no-expo-sqlite.ts' },
   });
 
   const acknowledged = [];

@@ -1,10 +1,10 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { expect } from 'vitest';
-import { at } from '../../../test-support/home';
-import { test } from '../../../test-support/rig-test';
+import { at } from '../../../tests/support/home';
+import { test } from '../../../tests/support/rig-test';
 
 // These files stand for what users have on their phones. They are never regenerated.
-const fixture = (name) => `fixtures/format-1/${name}`;
+const fixture = (name) => `tests/fixtures/format-1/${name}`;
 const text = (name) => readFileSync(fixture(name), 'utf8');
 const byId = (rows) => Object.fromEntries([...rows.values()].map((row) => [row.id, row]));
 

@@ -1,8 +1,8 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { describe, expect } from 'vitest';
-import { at, weekly } from '../../../test-support/home';
-import { test } from '../../../test-support/rig-test';
+import { at, weekly } from '../../../tests/support/home';
+import { test } from '../../../tests/support/rig-test';
 
 const titles = (rig) => rig.engine.state.rows.map(({ title }) => title);
 const numbered = (count) => Array.from({ length: count }, (_, index) => `Task ${index}`);

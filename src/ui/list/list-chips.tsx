@@ -3,7 +3,7 @@ import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChoreList } from '../../core/model';
 import { strings } from '../../core/strings';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from '../parts/touch';
 import { IconButton } from '../parts/button';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SORT_MODES } from '../../core/model';
 import { countOpen } from '../../core/order';
 import { strings } from '../../core/strings';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from '../parts/touch';
 import { Icon } from '../parts/icon';
 import { usePopupMenu } from '../parts/popup-menu';
 import { Type } from '../parts/type';

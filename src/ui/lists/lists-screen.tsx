@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { countsByList, type ListCounts } from '../../core/list-counts';
 import type { ChoreList } from '../../core/model';
 import { strings } from '../../core/strings';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from '../parts/touch';
 import { Button, IconButton } from '../parts/button';
 import { Field } from '../parts/field';
 import { goBack, Page } from '../parts/page';

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import type { StyleProp, View, ViewStyle } from 'react-native';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from './touch';
 import { RADIUS, TARGET, themed, usePalette } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';

@@ -3,7 +3,7 @@ import type { Person } from '../../core/model';
 import { initialOf } from '../../core/people';
 import { strings } from '../../core/strings';
 import { cleanText } from '../../core/text';
-import { Badges } from '../../widget/preview/badges';
+import { Badges } from './badges';
 import { usePalette } from '../theme/theme';
 import { Field } from './field';
 import type { WrappingInputProps } from './wrapping-input';

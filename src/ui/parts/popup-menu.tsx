@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { Platform, View, type Role } from 'react-native';
 import { Menu } from 'react-native-paper';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from './touch';
 import { RADIUS, TARGET, themed, usePalette } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from './touch';
 import { TARGET, themed } from '../theme/theme';
 import { Type } from './type';
 

@@ -5,7 +5,7 @@ import type { Locale, Names } from '../../core/model';
 import { badgesOf } from '../../core/people';
 import type { Recap } from '../../core/recap';
 import { strings } from '../../core/strings';
-import { Badges } from '../../widget/preview/badges';
+import { Badges } from '../parts/badges';
 import { Icon } from '../parts/icon';
 import { Type } from '../parts/type';
 import { themed, usePalette } from '../theme/theme';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import type { Command } from '../../core/commands/command';
 import { strings } from '../../core/strings';
-import { Touch } from '../../widget/preview/touch';
+import { Touch } from '../parts/touch';
 import { Type } from '../parts/type';
 import { useTextScale } from '../theme/text-scale';
 import { COLUMN_WIDTH, TARGET, usePalette } from '../theme/theme';

@@ -4,7 +4,7 @@ import type { Instant } from '../../core/model';
 import type { Snapshot } from '../../core/widget/snapshot';
 import type { Tap } from '../../core/widget/taps';
 import { widgetView } from '../../core/widget/view';
-import { WidgetPreview } from '../../widget/preview/widget-preview';
+import { WidgetPreview } from './widget-preview';
 import { useTextScale } from '../theme/text-scale';
 import { themed, useScheme } from '../theme/theme';
 

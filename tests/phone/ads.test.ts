@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
-import { readTable } from '../test-support/database-file';
+import { readTable } from '../support/database-file';
 import { BOTH, callsTo, launch, newPhone, onboarded, sees } from './phone-test';
 
 const ALLOWED = { canRequestAds: true, privacyOptionsRequirementStatus: 'NOT_REQUIRED' };

@@ -1,4 +1,4 @@
-import { plusDays } from '../src/core/calendar';
+import { plusDays } from '../../src/core/calendar';
 import { DAILY, everyDays, Home, monthly, weekly } from './home';
 
 export const SAMPLE_TIME = '2027-01-06 17:20';

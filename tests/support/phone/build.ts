@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
-import { expo } from '../../scripts/expo.mjs';
+import { expo } from '../../../scripts/expo.mjs';
 
 const EXPORT = '.expo/phone';
 const WIDGETS = 'node_modules/expo-widgets';

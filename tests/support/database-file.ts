@@ -1,8 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { prepareDatabase } from '../src/engine/storage/migrations';
-import { encode, rowIdOf } from '../src/engine/storage/rows';
+import { prepareDatabase } from '../../src/engine/storage/migrations';
+import { encode, rowIdOf } from '../../src/engine/storage/rows';
 import { writesOf } from './home';
 
 /** The engine's connection, on a real SQLite file. `before` sees each statement, and may throw. */

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
-import { at } from '../test-support/home';
+import { at } from '../support/home';
 import {
   addList,
   catchNotifications,

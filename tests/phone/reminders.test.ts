@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { at, DAILY, weekly } from '../test-support/home';
-import { moveTo } from '../test-support/zone';
+import { at, DAILY, weekly } from '../support/home';
+import { moveTo } from '../support/zone';
 import { BOTH, callsTo, onboarded, storedEvents } from './phone-test';
 
 const daily = (dueTime, reminderOffsetMin = 0) => ({ repeat: DAILY, dueTime, reminderOffsetMin });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { journalText } from '../src/engine/storage/journal';
-import { encode, rowIdOf } from '../src/engine/storage/rows';
-import { writesOf } from '../test-support/home';
+import { journalText } from '../../src/engine/storage/journal';
+import { encode, rowIdOf } from '../../src/engine/storage/rows';
+import { writesOf } from '../support/home';
 
 const JOURNAL = 'chores.db.unsaved';
 const ROWS_A_LOAD = 8000;

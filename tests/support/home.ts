@@ -1,10 +1,10 @@
-import { momentOf } from '../src/core/calendar';
-import { decide } from '../src/core/commands/decide';
-import { tasksOf, WritableHousehold } from '../src/core/household';
-import { listOrder } from '../src/core/order';
-import { plannedReminders } from '../src/core/reminders/plan';
-import { asOf } from '../src/core/repeats';
-import { takeSnapshot } from '../src/core/widget/take-snapshot';
+import { momentOf } from '../../src/core/calendar';
+import { decide } from '../../src/core/commands/decide';
+import { tasksOf, WritableHousehold } from '../../src/core/household';
+import { listOrder } from '../../src/core/order';
+import { plannedReminders } from '../../src/core/reminders/plan';
+import { asOf } from '../../src/core/repeats';
+import { takeSnapshot } from '../../src/core/widget/take-snapshot';
 
 export const US = { tag: 'en-US', hour24: true, firstWeekday: 0 };
 export const DAILY = { kind: 'daily', every: 1 } as const;

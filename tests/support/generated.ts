@@ -1,4 +1,4 @@
-import { HOUR } from '../src/core/calendar';
+import { HOUR } from '../../src/core/calendar';
 import { Home } from './home';
 import { chance } from './random';
 

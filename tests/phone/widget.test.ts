@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { at, DAILY } from '../test-support/home';
+import { at, DAILY } from '../support/home';
 import { BOTH, newPhone, onboarded, storedEvents } from './phone-test';
 
 const openRows = async (phone) =>

@@ -1,5 +1,5 @@
-import { SAMPLE_TIME, sampleHome } from '../test-support/sample';
-import { at } from '../test-support/home';
+import { SAMPLE_TIME, sampleHome } from '../support/sample';
+import { at } from '../support/home';
 
 /** Walks through every screen and state of the app, and calls `visit` at each. */
 export async function tour(app, visit, { long = false } = {}) {

@@ -1,5 +1,5 @@
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
-import { serveDist } from '../scripts/serve.mjs';
+import { serveDist } from '../../scripts/serve.mjs';
 import { expect, test } from './fixtures';
 import { tour } from './tour';
 

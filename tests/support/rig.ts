@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { compactJson } from '../src/core/json';
-import { parseSnapshot } from '../src/core/widget/snapshot';
-import { appendTap, newTap, parseQueue } from '../src/core/widget/taps';
-import { widgetView } from '../src/core/widget/view';
-import { Engine } from '../src/engine/engine';
+import { compactJson } from '../../src/core/json';
+import { parseSnapshot } from '../../src/core/widget/snapshot';
+import { appendTap, newTap, parseQueue } from '../../src/core/widget/taps';
+import { widgetView } from '../../src/core/widget/view';
+import { Engine } from '../../src/engine/engine';
 import { connectFile, readTable } from './database-file';
 import { at, US } from './home';
 

@@ -1,6 +1,6 @@
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { plusDays } from '../src/core/calendar';
+import { plusDays } from '../../src/core/calendar';
 import { DAILY, everyDays, monthly, weekly } from './home';
 
 const VERBS = ['Clean', 'Fix', 'Buy', 'Sort out', 'Wash', 'Ring about', 'Put away', 'Order'];

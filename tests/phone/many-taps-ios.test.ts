@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { manyTaps } from '../test-support/phone/many-taps';
+import { manyTaps } from '../support/phone/many-taps';
 import { onboarded } from './phone-test';
 
 test('10,000 taps through writes, crashes, redelivery and midnights: none lost or doubled', async () => {

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { at } from '../test-support/home';
+import { at } from '../support/home';
 import { appOn } from './app';
 
 export { expect };

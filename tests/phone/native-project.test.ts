@@ -13,8 +13,8 @@ import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import Parser from 'web-tree-sitter';
-import { expo } from '../scripts/expo.mjs';
-import { appBundle } from '../test-support/phone/build';
+import { expo } from '../../scripts/expo.mjs';
+import { appBundle } from '../support/phone/build';
 
 const project = mkdtempSync(path.join(tmpdir(), 'chores-prebuild-'));
 const read = (file) => readFileSync(path.join(project, file), 'utf8');

@@ -1,6 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
-import { readTable } from '../test-support/database-file';
-import { Phone } from '../test-support/phone/phone';
+import { readTable } from '../support/database-file';
+import { Phone } from '../support/phone/phone';
 
 export const BOTH = ['android', 'ios'];
 

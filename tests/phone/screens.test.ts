@@ -2,8 +2,8 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
-import { readTable } from '../test-support/database-file';
-import { at } from '../test-support/home';
+import { readTable } from '../support/database-file';
+import { at } from '../support/home';
 import { BOTH, callsTo, launch, newPhone, onboarded, sees, storedEvents } from './phone-test';
 
 async function tap(screen, name) {

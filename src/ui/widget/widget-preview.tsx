@@ -7,8 +7,8 @@ import { widgetColors, type WidgetColors } from '../../core/widget/colors';
 import type { WidgetMetrics, WidgetSize } from '../../core/widget/layout';
 import { DOUBLE_TAP_MS } from '../../core/widget/taps';
 import { ADD_PATH, dueText, type WidgetView } from '../../core/widget/view';
-import { Badges } from './badges';
-import { Touch } from './touch';
+import { Badges } from '../parts/badges';
+import { Touch } from '../parts/touch';
 
 const styles = StyleSheet.create({
   widget: { borderRadius: 22, overflow: 'hidden' },

@@ -1,5 +1,5 @@
-import { generatedHome } from '../test-support/generated';
-import { at } from '../test-support/home';
+import { generatedHome } from '../support/generated';
+import { at } from '../support/home';
 import { addList, expect, openWidget, test } from './fixtures';
 
 test('onboarding refuses an empty or long name, and keeps what was typed', async ({
