@@ -17,7 +17,13 @@ const MAY_IMPORT = {
     'engine/device.ts',
     'engine/storage/open-error.ts',
   ],
-  ui: ['core', 'engine/engine.ts', 'engine/device.ts', 'engine/storage/open-error.ts'],
+  ui: [
+    'core',
+    'platform/locale.ts',
+    'engine/engine.ts',
+    'engine/device.ts',
+    'engine/storage/open-error.ts',
+  ],
   boot: ['core', 'engine', 'platform', 'widget'],
   app: ['ui', 'boot'],
 };

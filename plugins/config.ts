@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from '../package.json';
 import { BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
 import { PALETTES } from '../src/core/palette';
-import { strings } from '../src/core/strings';
+import { en as strings } from '../src/core/words/en/all';
 import { adIds } from './ad-ids';
 import { withAndroidFiles } from './edits';
 import { withPrivacy } from './with-privacy';

@@ -1,5 +1,6 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
-import { strings } from '../core/strings';
+import { wordsFor } from '../core/words/catalogue';
+import { readLocale } from '../platform/locale';
 import { isDoubleTap, newTap, type TapTarget, type Touch } from '../core/widget/taps';
 import { messageView, widgetView, type WidgetView } from '../core/widget/view';
 import { draw, sizeOf } from '../platform/widget.android';
@@ -21,7 +22,7 @@ export async function androidWidgetTask(task: WidgetTaskHandlerProps): Promise<v
   };
 
   const engine = await openEngine().catch(() => null);
-  if (!engine) return show(() => messageView(strings.widget.cannotRead, size));
+  if (!engine) return show(() => messageView(wordsFor(readLocale()).widget.cannotRead, size));
 
   if (clickAction === TICK_ACTION) {
     const { taskId, done, row, tappedAt: at } = clickActionData as unknown as Click;
@@ -33,5 +34,6 @@ export async function androidWidgetTask(task: WidgetTaskHandlerProps): Promise<v
   const settled = engine.refresh();
   show(() => widgetView(engine.snapshotOf(engine.state), [], Date.now(), size));
   await settled;
-  if (engine.state.saveFailure !== null) show(() => messageView(strings.widget.notSaved, size));
+  if (engine.state.saveFailure !== null)
+    show(() => messageView(wordsFor(readLocale()).widget.notSaved, size));
 }

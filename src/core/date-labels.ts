@@ -1,6 +1,6 @@
 import { dateOf, plusDays } from './calendar';
 import type { Day, Locale, Time } from './model';
-import { strings } from './strings';
+import { glanceWordsFor } from './words/glance';
 
 const DATE_STYLES = {
   date: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -27,13 +27,14 @@ export function formatDay(day: Day, style: DateStyle, tag: string): string {
 
 export function formatTime(time: Time, locale: Locale): string {
   if (locale.hour24) return time;
+  const { am, pm } = glanceWordsFor(locale).dates;
   const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? strings.dates.am : strings.dates.pm}`;
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? am : pm}`;
 }
 
 export function dayLabel(day: Day, today: Day, locale: Locale): string {
-  if (day === today) return strings.dates.today;
-  if (day > today && day === plusDays(today, 1)) return strings.dates.tomorrow;
+  if (day === today) return glanceWordsFor(locale).dates.today;
+  if (day > today && day === plusDays(today, 1)) return glanceWordsFor(locale).dates.tomorrow;
   return formatDay(
     day,
     day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'dateWithYear',

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { strings } from './strings';
 
 /** The value that the text holds, or null where it is missing, malformed or of another shape. */
 export function parseJson<Schema extends v.GenericSchema>(
@@ -11,12 +10,6 @@ export function parseJson<Schema extends v.GenericSchema>(
   } catch {
     return null;
   }
-}
-
-/** Names the first field that could not be read back if the value were stored, or gives null. */
-export function shapeProblem(schema: v.GenericSchema, value: unknown): string | null {
-  const [issue] = v.safeParse(schema, value).issues ?? [];
-  return issue ? strings.problems.invalid(v.getDotPath(issue) ?? '') : null;
 }
 
 /** JSON without the nulls, which the schemas put back. */

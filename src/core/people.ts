@@ -1,6 +1,6 @@
-import type { Assignee, Names, Person } from './model';
-import { strings } from './strings';
+import type { Assignee, Locale, Names, Person } from './model';
 import { firstGraphemes } from './text';
+import { glanceWordsFor } from './words/glance';
 
 export interface Badge {
   person: Person;
@@ -33,13 +33,15 @@ export function badgesOf(assignee: Assignee, names: Names): Badge[] {
 }
 
 /** "Sam", "Sam and Kai", or null for nobody. */
-export function whoseOf(assignee: Assignee, names: Names): string | null {
+export function whoseOf(assignee: Assignee, names: Names, locale: Locale): string | null {
   if (assignee === 'none') return null;
-  if (assignee === 'both') return strings.people.pair(names.nameA, names.nameB);
+  if (assignee === 'both') return glanceWordsFor(locale).people.pair(names.nameA, names.nameB);
   return nameOf(assignee, names);
 }
 
 /** The assignee as a choice or a heading: a name, "Both" or "Unassigned". */
-export function assigneeLabel(assignee: Assignee, names: Names): string {
-  return assignee === 'A' || assignee === 'B' ? nameOf(assignee, names) : strings.people[assignee];
+export function assigneeLabel(assignee: Assignee, names: Names, locale: Locale): string {
+  return assignee === 'A' || assignee === 'B'
+    ? nameOf(assignee, names)
+    : glanceWordsFor(locale).people[assignee];
 }

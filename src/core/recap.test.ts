@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { DAILY, Home } from '../../tests/support/home';
+import { DAILY, Home, US } from '../../tests/support/home';
 import { recapOf, recapText } from './recap';
 
-const recapIn = (home) => recapOf(home.events(), home.household.settings, home.now);
+const recapIn = (home) => recapOf(home.events(), home.household.settings, home.now, US);
 
 test('counts each tick once, across lists and deleted tasks, with repeats grouped', () => {
   const home = new Home('2027-01-04 09:00');
@@ -13,7 +13,7 @@ test('counts each tick once, across lists and deleted tasks, with repeats groupe
   home.tick(home.add('Rake'));
   home.do({ type: 'deleteList', listId: home.listId });
 
-  expect(recapText(recapIn(home))).toBe(
+  expect(recapText(recapIn(home), US)).toBe(
     'Last 7 days: 5 chores done\nSam: 3\nKai: 0\nBoth: 1\nUnassigned: 1\n\n☑ Rake\n☑ Mow\n☑ Dishes ×3',
   );
   expect(recapIn(home).days.map(({ total }) => total)).toEqual([0, 0, 0, 0, 1, 1, 3]);

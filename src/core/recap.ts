@@ -1,9 +1,9 @@
 import { dayOf, HOUR, instantOf, plusDays } from './calendar';
 import { ASSIGNEES, type Assignee, type CompletionEvent, type Day } from './model';
-import type { Instant, Names } from './model';
+import type { Instant, Locale, Names } from './model';
 import { assigneeLabel } from './people';
 import { isolateIfRightToLeft } from './sharing/isolate';
-import { strings } from './strings';
+import { wordsFor } from './words/catalogue';
 
 export const RECAP_SPAN = 7 * 24 * HOUR;
 
@@ -25,7 +25,12 @@ function countByAssignee(events: readonly CompletionEvent[]): Counts {
   return counts;
 }
 
-export function recapOf(all: Iterable<CompletionEvent>, names: Names, now: Instant): Recap {
+export function recapOf(
+  all: Iterable<CompletionEvent>,
+  names: Names,
+  now: Instant,
+  locale: Locale,
+): Recap {
   const events = [...all]
     .filter(({ completedAt }) => completedAt > now - RECAP_SPAN && completedAt <= now)
     .reverse()
@@ -33,7 +38,11 @@ export function recapOf(all: Iterable<CompletionEvent>, names: Names, now: Insta
 
   const counts = countByAssignee(events);
   const rows = ASSIGNEES.filter((who) => who === 'A' || who === 'B' || counts[who] > 0).map(
-    (assignee) => ({ assignee, label: assigneeLabel(assignee, names), count: counts[assignee] }),
+    (assignee) => ({
+      assignee,
+      label: assigneeLabel(assignee, names, locale),
+      count: counts[assignee],
+    }),
   );
 
   const today = dayOf(now);
@@ -52,14 +61,14 @@ export function recapOf(all: Iterable<CompletionEvent>, names: Names, now: Insta
     times.set(key, (times.get(key) ?? 0) + 1);
   }
   const titles = [...times].map(([title, count]) =>
-    strings.recap.times(isolateIfRightToLeft(title), count),
+    wordsFor(locale).recap.times(isolateIfRightToLeft(title), count),
   );
   return { total: events.length, rows, days, titles };
 }
 
-export function recapText({ total, rows, titles }: Recap): string {
+export function recapText({ total, rows, titles }: Recap, locale: Locale): string {
   return [
-    strings.recap.summary(total),
+    wordsFor(locale).recap.summary(total),
     ...rows.map(({ label, count }) => `${isolateIfRightToLeft(label)}: ${count}`),
     '',
     ...titles.map((title) => `☑ ${title}`),

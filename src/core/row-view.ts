@@ -2,7 +2,7 @@ import type { Moment } from './calendar';
 import { dueLabel } from './date-labels';
 import type { Chore, Locale, Names } from './model';
 import { badgesOf, whoseOf, type Badge } from './people';
-import { strings } from './strings';
+import { glanceWordsFor } from './words/glance';
 
 /** A chore as the list and every widget draw it. */
 export interface RowView {
@@ -29,10 +29,10 @@ export function rowView(chore: Chore, names: Names, now: Moment, locale: Locale)
   const repeats = chore.repeat !== null;
   const spoken = [
     title,
-    whoseOf(assignee, names),
+    whoseOf(assignee, names, locale),
     due,
-    overdue && strings.row.overdue,
-    repeats && strings.row.repeats,
+    overdue && glanceWordsFor(locale).row.overdue,
+    repeats && glanceWordsFor(locale).row.repeats,
   ];
   return {
     id,

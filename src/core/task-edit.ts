@@ -1,9 +1,8 @@
 import * as v from 'valibot';
-import { shapeProblem } from './json';
 import { RepeatSchema, TaskSchema, type Day, type Repeat, type Task, type Tick } from './model';
 import { asOf, canTakeTurns, dayBack } from './repeats';
 import { firstOccurrence, occurrenceFrom } from './schedule';
-import { strings } from './strings';
+import type { Refusal } from './refusal';
 import { cleanText, textProblem } from './text';
 
 const EDITABLE = [
@@ -32,18 +31,17 @@ export function editedFields(before: TaskFields, after: TaskFields): TaskEdit {
   return Object.fromEntries(edited.map((field) => [field, after[field]]));
 }
 
-export function repeatProblem({ repeat }: Pick<Task, 'repeat'>): string | null {
+export function repeatProblem({ repeat }: Pick<Task, 'repeat'>): Refusal | null {
   if (!repeat || v.safeParse(RepeatSchema, repeat).success) return null;
-  const { noWeekdays, badRepeat } = strings.problems;
-  return repeat.kind === 'weekly' && repeat.weekdays.length === 0 ? noWeekdays : badRepeat;
+  return repeat.kind === 'weekly' && repeat.weekdays.length === 0 ? 'noWeekdays' : 'badRepeat';
 }
 
-export function editProblem(task: Task, edit: TaskEdit): string | null {
+export function editProblem(task: Task, edit: TaskEdit): Refusal | null {
   const edited = { ...task, ...edit };
   return (
-    textProblem('taskTitle', edited.title) ??
+    textProblem('TaskTitle', edited.title) ??
     repeatProblem(edited) ??
-    shapeProblem(TaskSchema, edited)
+    (v.is(TaskSchema, edited) ? null : 'badDate')
   );
 }
 

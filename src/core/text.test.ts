@@ -24,9 +24,9 @@ test.each([
 ])('cleans %j', (typed, stored) => expect(cleanText(typed)).toBe(stored));
 
 test('lengths count graphemes', () => {
-  expect(textProblem('name', '👩‍🌾'.repeat(20))).toBeNull();
-  expect(textProblem('name', '👩‍🌾'.repeat(21))).toBe('Too long: the limit is 20 characters.');
-  expect(textProblem('taskTitle', `a${'\u0301'.repeat(10_000)}`)).toContain('Too long');
+  expect(textProblem('Name', '👩‍🌾'.repeat(20))).toBeNull();
+  expect(textProblem('Name', '👩‍🌾'.repeat(21))).toBe('longName');
+  expect(textProblem('TaskTitle', `a${'\u0301'.repeat(10_000)}`)).toBe('longTaskTitle');
   expect(shorten('👩‍🌾'.repeat(4), 12)).toBe('👩‍🌾👩‍🌾…');
 });
 

@@ -1,6 +1,6 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { LIMITS } from './model';
-import { strings } from './strings';
+import type { Refusal } from './refusal';
 
 export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
 /** What stands for a plain space: line breaks, tabs and the no-break spaces of copied text. */
@@ -38,15 +38,14 @@ export function shorten(text: string, units: number): string {
 }
 
 const FIELD_LIMITS = {
-  name: LIMITS.nameLength,
-  listTitle: LIMITS.listTitleLength,
-  taskTitle: LIMITS.taskTitleLength,
+  Name: LIMITS.nameLength,
+  ListTitle: LIMITS.listTitleLength,
+  TaskTitle: LIMITS.taskTitleLength,
 } as const;
 
-/** What is wrong with the text for this field, in words for the user, or null. */
-export function textProblem(field: keyof typeof FIELD_LIMITS, typed: string): string | null {
+/** What is wrong with the text for this field, or null. */
+export function textProblem(field: keyof typeof FIELD_LIMITS, typed: string): Refusal | null {
   const text = cleanText(typed);
-  if (text === '') return strings.problems.empty[field];
-  const limit = FIELD_LIMITS[field];
-  return isLongerThan(text, limit) ? strings.problems.tooLong(limit) : null;
+  if (text === '') return `empty${field}`;
+  return isLongerThan(text, FIELD_LIMITS[field]) ? `long${field}` : null;
 }

@@ -1,4 +1,5 @@
-import { strings } from '../core/strings';
+import { wordsFor } from '../core/words/catalogue';
+import { readLocale } from './locale';
 import type { DatabasePort, Journal } from '../engine/ports';
 import { OpenError } from '../engine/storage/open-error';
 import { connect } from './connect';
@@ -48,7 +49,8 @@ const journal: Journal = {
 
 export const database: DatabasePort = {
   async open() {
-    if (!isSecureContext) throw new OpenError('unavailable', strings.storage.needsHttps);
+    if (!isSecureContext)
+      throw new OpenError('unavailable', wordsFor(readLocale()).storage.needsHttps);
     if (!(await (lock ??= takeLock()))) throw new OpenError('elsewhere', '');
     return connect(fileName());
   },

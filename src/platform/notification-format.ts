@@ -6,13 +6,14 @@ import { parseJson } from '../core/json';
 import { DaySchema } from '../core/model';
 import { PALETTES } from '../core/palette';
 import type { Reminder } from '../core/reminders/reminder';
-import { strings } from '../core/strings';
+import { wordsFor } from '../core/words/catalogue';
+import { readLocale } from './locale';
 import { CHANNEL } from './notifications';
 
 /** Each is named after the command that it stands for. */
 export const ACTIONS = [
-  { id: 'reminderDone', title: strings.reminders.done },
-  { id: 'snooze', title: strings.reminders.snooze },
+  { id: 'reminderDone', title: wordsFor(readLocale()).reminders.done },
+  { id: 'snooze', title: wordsFor(readLocale()).reminders.snooze },
 ] as const;
 
 export const CATEGORY = 'chore';

@@ -1,7 +1,8 @@
 import { AppState, Platform } from 'react-native';
 import notifee, { AlarmType, AndroidImportance, TriggerType } from 'react-native-notify-kit';
 import type { HeldReminder } from '../core/reminders/reconcile';
-import { strings } from '../core/strings';
+import { wordsFor } from '../core/words/catalogue';
+import { readLocale } from './locale';
 import type { NotificationAccess } from '../engine/device';
 import type { RemindersPort } from '../engine/ports';
 import { ACTIONS, carriedBy, CATEGORY, toNotification } from './notification-format';
@@ -18,7 +19,7 @@ let mayHaveLostAlarms = Platform.OS === 'android';
 const allowsExact = (): boolean => access?.exactAlarms !== 'denied';
 
 async function setUp(): Promise<void> {
-  const { channel: name } = strings.reminders;
+  const { channel: name } = wordsFor(readLocale()).reminders;
   await notifee.createChannel({
     id: CHANNEL,
     name,

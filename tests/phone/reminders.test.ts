@@ -5,7 +5,8 @@ import { BOTH, callsTo, onboarded, storedEvents } from './phone-test';
 
 const daily = (dueTime, reminderOffsetMin = 0) => ({ repeat: DAILY, dueTime, reminderOffsetMin });
 const once = (dueDate, dueTime, reminderOffsetMin = 0) => ({ dueDate, dueTime, reminderOffsetMin });
-const setDone = (phone, taskId, done = true) => phone.dispatch({ type: 'setDone', taskId, done });
+const setDone = (phone, taskId, done = true) =>
+  phone.dispatch({ type: 'setDone', taskIds: [taskId], done });
 
 describe.each(BOTH)('reminders on %s', (os) => {
   test('acceptance check 7: due in 15 minutes and 10 early, it arrives after 5', async () => {

@@ -126,7 +126,7 @@ describe.each(BOTH)('the screens on %s', (os) => {
 
   test('acceptance check 10: the recap goes to the share sheet as a PNG, and as text', async () => {
     const phone = await onboarded(os);
-    await phone.dispatch({ type: 'setDone', taskId: await phone.add('milk'), done: true });
+    await phone.dispatch({ type: 'setDone', taskIds: [await phone.add('milk')], done: true });
     phone.launchUrl = 'choresfortwo:///recap';
     const screen = await launch(phone, 'chore done');
     screen.tap('Share picture');

@@ -42,7 +42,7 @@ describe.each(BOTH)('the widget on %s', (os) => {
     const phone = await onboarded(os, '2027-01-06 21:00');
     await phone.dispatch({
       type: 'setDone',
-      taskId: await phone.add('Dishes', { repeat: DAILY }),
+      taskIds: [await phone.add('Dishes', { repeat: DAILY })],
       done: true,
     });
     expect(phone.widget().texts).toContain('All done.');

@@ -12,7 +12,7 @@ for (let batch = 0; ; batch++) {
     listId,
     tasks: Array(5).fill({ title }),
   });
-  for (const { id } of writes) rig.engine.dispatch({ type: 'setDone', taskId: id, done: true });
+  for (const { id } of writes) rig.engine.dispatch({ type: 'setDone', taskIds: [id], done: true });
   // Even runs die just before a given statement. Odd ones are killed from outside, at any instant.
   let statements = 0;
   if (batch > 0 && name % 2 === 0) {

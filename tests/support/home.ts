@@ -24,7 +24,7 @@ export class Home {
 
   constructor(time = '2027-01-06 09:00', names = { nameA: 'Sam', nameB: 'Kai' }) {
     this.goTo(time);
-    this.do({ type: 'onboard', ...names });
+    this.do({ type: 'onboard', listTitle: 'Chores', ...names });
   }
 
   goTo(time) {
@@ -52,8 +52,8 @@ export class Home {
 
   edit = (taskId, edit) => this.do({ type: 'editTask', taskId, edit });
   set = (edit) => this.do({ type: 'editSettings', edit });
-  tick = (taskId) => this.do({ type: 'setDone', taskId, done: true });
-  untick = (taskId) => this.do({ type: 'setDone', taskId, done: false });
+  tick = (taskId) => this.do({ type: 'setDone', taskIds: [taskId], done: true });
+  untick = (taskId) => this.do({ type: 'setDone', taskIds: [taskId], done: false });
   task = (id) => asOf(this.household.tasks.get(id), this.today);
   events = () => [...this.household.events.values()];
   plan = () => plannedReminders(this.household, this.now, US);

@@ -84,7 +84,7 @@ export class Rig {
 
   async onboard() {
     await this.open();
-    await this.do({ type: 'onboard', nameA: 'Sam', nameB: 'Kai' });
+    await this.do({ type: 'onboard', nameA: 'Sam', nameB: 'Kai', listTitle: 'Chores' });
     return this;
   }
 
@@ -104,7 +104,7 @@ export class Rig {
     return taskId;
   }
 
-  setDone = (taskId, done = true) => this.do({ type: 'setDone', taskId, done });
+  setDone = (taskId, done = true) => this.do({ type: 'setDone', taskIds: [taskId], done });
   stored = (table) => readTable(this.file, table);
 
   queueTap(taskId, done) {

@@ -1,5 +1,6 @@
 import type { Household, Write } from '../household';
 import type { Assignee, Day, Instant, Settings, Task, Tick } from '../model';
+import type { Refusal } from '../refusal';
 import type { TaskEdit } from '../task-edit';
 import type { Tap } from '../widget/taps';
 
@@ -16,7 +17,7 @@ export type SettingsEdit = Partial<Omit<Settings, 'onboarded'>>;
  * or that names something which is gone, does nothing.
  */
 export type Command =
-  | { type: 'onboard'; nameA: string; nameB: string }
+  | { type: 'onboard'; nameA: string; nameB: string; listTitle: string }
   | { type: 'editSettings'; edit: SettingsEdit }
   | { type: 'addList'; title: string }
   | { type: 'renameList'; listId: string; title: string }
@@ -26,7 +27,7 @@ export type Command =
   | { type: 'deleteTasks'; taskIds: readonly string[] }
   | { type: 'restoreTasks'; tasks: readonly Task[] }
   | { type: 'clearCompleted'; listId: string }
-  | { type: 'setDone'; taskId: string; done: boolean }
+  | { type: 'setDone'; taskIds: readonly string[]; done: boolean }
   | { type: 'widgetTap'; tap: Tap }
   | { type: 'untickAll'; listId: string }
   | { type: 'restoreTicks'; ticks: readonly { taskId: string; tick: Tick }[] }
@@ -43,16 +44,16 @@ export interface Context {
   newId: () => string;
 }
 
-/** What a command comes to. A refused one has a message for the user and no writes. */
+/** What a command comes to. A refused one has its reason and no writes. */
 export interface Decision {
   writes: readonly Write[];
   undo?: Command;
-  refusal?: string;
+  refusal?: Refusal;
 }
 
 export const NOTHING: Decision = { writes: [] };
 
-export function refuse(refusal: string): Decision {
+export function refuse(refusal: Refusal): Decision {
   return { writes: [], refusal };
 }
 

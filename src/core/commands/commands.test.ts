@@ -24,12 +24,12 @@ describe('order', () => {
 });
 
 test.each([
-  [{ title: ' \u200b ' }, 'Enter a title.'],
-  [{ title: 'x'.repeat(121) }, 'Too long: the limit is 120 characters.'],
-  [{ repeat: weekly([]) }, 'Choose at least one weekday.'],
-  [{ repeat: { kind: 'daily', every: NaN } }, 'A number under Repeat is out of range.'],
-  [{ dueDate: '2027-01-06', dueTime: '24:00' }, 'That is not a valid value for dueTime.'],
-  [{ listId: 'gone' }, 'That list has been deleted.'],
+  [{ title: ' \u200b ' }, 'emptyTaskTitle'],
+  [{ title: 'x'.repeat(121) }, 'longTaskTitle'],
+  [{ repeat: weekly([]) }, 'noWeekdays'],
+  [{ repeat: { kind: 'daily', every: NaN } }, 'badRepeat'],
+  [{ dueDate: '2027-01-06', dueTime: '24:00' }, 'badDate'],
+  [{ listId: 'gone' }, 'listGone'],
 ])('refuses the edit %j', (edit, refusal) => {
   const home = new Home();
   expect(home.edit(home.add('Bins'), edit)).toEqual({ writes: [], refusal });
@@ -73,7 +73,9 @@ test('two deletes are undone to the same tasks in the same places', () => {
 test('commands for a task that is gone do nothing', () => {
   const home = new Home();
   for (const type of ['setDone', 'editTask', 'skip', 'reminderDone', 'snooze']) {
-    expect(home.do({ type, taskId: 'gone', done: true, edit: {}, day: home.today })).toEqual({
+    expect(
+      home.do({ type, taskId: 'gone', taskIds: ['gone'], done: true, edit: {}, day: home.today }),
+    ).toEqual({
       writes: [],
     });
   }
@@ -114,9 +116,7 @@ test('a new list becomes active; deleting it falls back to the oldest and keeps 
 
 test('the last list cannot be deleted', () => {
   const home = new Home();
-  expect(home.do({ type: 'deleteList', listId: home.listId }).refusal).toBe(
-    'The last list cannot be deleted.',
-  );
+  expect(home.do({ type: 'deleteList', listId: home.listId }).refusal).toBe('lastList');
 });
 
 test('refuses past 10,000 tasks and 100 lists', () => {
@@ -124,12 +124,12 @@ test('refuses past 10,000 tasks and 100 lists', () => {
   expect(addMany(home, 9999).refusal).toBeUndefined();
   expect(addMany(home, 2)).toMatchObject({
     writes: [],
-    refusal: expect.stringContaining('10,000 tasks'),
+    refusal: 'tooManyTasks',
   });
   expect(addMany(home, 1).writes).toHaveLength(1);
   const refusals = Array.from(
     { length: 100 },
     () => home.do({ type: 'addList', title: 'x' }).refusal,
   );
-  expect(refusals.filter(Boolean)).toEqual(['The limit is 100 lists. Delete one to make room.']);
+  expect(refusals.filter(Boolean)).toEqual(['tooManyLists']);
 });

@@ -1,6 +1,5 @@
 import { listsOldestFirst, tasksOf, type Write } from '../household';
 import { LIMITS, type ChoreList } from '../model';
-import { strings } from '../strings';
 import { cleanText, textProblem } from '../text';
 import { dropTask, NOTHING, refuse, type CommandOf, type Context, type Decision } from './command';
 
@@ -13,17 +12,17 @@ function activate(list: ChoreList, { household }: Context): Write {
 }
 
 export function addList({ title }: CommandOf<'addList'>, context: Context): Decision {
-  const problem = textProblem('listTitle', title);
+  const problem = textProblem('ListTitle', title);
   if (problem) return refuse(problem);
   if (context.household.lists.size >= LIMITS.lists) {
-    return refuse(strings.problems.tooManyLists(LIMITS.lists));
+    return refuse('tooManyLists');
   }
   const list = newList(title, context);
   return { writes: [{ table: 'lists', id: list.id, row: list }, activate(list, context)] };
 }
 
 export function renameList({ listId, title }: CommandOf<'renameList'>, context: Context): Decision {
-  const problem = textProblem('listTitle', title);
+  const problem = textProblem('ListTitle', title);
   if (problem) return refuse(problem);
   const list = context.household.lists.get(listId);
   if (!list) return NOTHING;
@@ -34,7 +33,7 @@ export function deleteList({ listId }: CommandOf<'deleteList'>, context: Context
   const { household } = context;
   if (!household.lists.has(listId)) return NOTHING;
   const oldest = listsOldestFirst(household).find((list) => list.id !== listId);
-  if (!oldest) return refuse(strings.problems.lastList);
+  if (!oldest) return refuse('lastList');
 
   const writes = tasksOf(household, listId).map(dropTask);
   writes.push({ table: 'lists', id: listId, row: null });

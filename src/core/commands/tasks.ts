@@ -1,7 +1,6 @@
 import { tasksOf } from '../household';
 import { LIMITS, type Task } from '../model';
 import { asOf } from '../repeats';
-import { strings } from '../strings';
 import { applyEdit, editProblem } from '../task-edit';
 import { cleanText, textProblem } from '../text';
 import {
@@ -18,7 +17,7 @@ import { eventOf } from './ticks';
 function insert(tasks: readonly Task[], { household }: Context): Decision {
   if (tasks.length === 0) return NOTHING;
   if (household.tasks.size + tasks.length > LIMITS.tasks) {
-    return refuse(strings.problems.tooManyTasks(LIMITS.tasks));
+    return refuse('tooManyTasks');
   }
   const taskIds = tasks.map((task) => task.id);
   return { writes: tasks.map(putTask), undo: { type: 'deleteTasks', taskIds } };
@@ -32,7 +31,7 @@ function remove(tasks: readonly Task[]): Decision {
 export function addTasks({ listId, tasks }: CommandOf<'addTasks'>, context: Context): Decision {
   const { household, now, today, newId } = context;
   if (!household.lists.has(listId)) return NOTHING;
-  const problem = tasks.map(({ title }) => textProblem('taskTitle', title)).find(Boolean);
+  const problem = tasks.map(({ title }) => textProblem('TaskTitle', title)).find(Boolean);
   if (problem) return refuse(problem);
 
   const created = tasks.map(({ title, assignee = 'none', done = false }, index): Task => ({
@@ -59,7 +58,7 @@ export function editTask({ taskId, edit }: CommandOf<'editTask'>, context: Conte
   if (!stored) return NOTHING;
   const problem = editProblem(stored, edit);
   if (problem) return refuse(problem);
-  if (edit.listId && !household.lists.has(edit.listId)) return refuse(strings.problems.listGone);
+  if (edit.listId && !household.lists.has(edit.listId)) return refuse('listGone');
 
   const task = applyEdit(asOf(stored, today), edit, today);
   const writes = [putTask(task)];

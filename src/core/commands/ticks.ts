@@ -28,9 +28,10 @@ export function tickWrites(taskId: string, ticking: Ticking, context: Context): 
   ];
 }
 
-export function setDone({ taskId, done }: CommandOf<'setDone'>, context: Context): Decision {
-  const writes = tickWrites(taskId, { done, at: context.now, day: context.today }, context);
-  return writes.length > 0 ? { writes, undo: { type: 'setDone', taskId, done: !done } } : NOTHING;
+export function setDone({ taskIds, done }: CommandOf<'setDone'>, context: Context): Decision {
+  const ticking = { done, at: context.now, day: context.today };
+  const writes = taskIds.flatMap((taskId) => tickWrites(taskId, ticking, context));
+  return writes.length > 0 ? { writes, undo: { type: 'setDone', taskIds, done: !done } } : NOTHING;
 }
 
 export function widgetTap({ tap }: CommandOf<'widgetTap'>, context: Context): Decision {

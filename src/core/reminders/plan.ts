@@ -6,7 +6,7 @@ import { firstIndexWhere } from '../order';
 import { whoseOf } from '../people';
 import { asOf, firstOutstandingDay, isOutstanding } from '../repeats';
 import { isEveryDay, occurrenceAfter, occurrenceFrom } from '../schedule';
-import { strings } from '../strings';
+import { wordsFor } from '../words/catalogue';
 import { fireTime, reminderId, type Reminder } from './reminder';
 
 /** Android holds 50 pending notifications for an app, and iOS 64. */
@@ -73,7 +73,7 @@ function reminderOf({ task, day, fireAt }: Firing, household: Household, locale:
   const occurrence = { taskId: task.id, day };
   const details = [
     household.lists.get(task.listId)?.title,
-    whoseOf(asOf(task, day).assignee, household.settings),
+    whoseOf(asOf(task, day).assignee, household.settings, locale),
     dueLabel(day, task.dueTime, dayOf(fireAt), locale),
   ];
   const body = details.filter(Boolean).join(' · ');
@@ -87,7 +87,12 @@ export function plannedReminders(household: Household, now: Instant, locale: Loc
   return firings.slice(0, PLAN_SIZE).map((firing, index) =>
     // A notice of its own, because a tick on the widget could cancel one that rode on a reminder.
     isCutShort && index === PLAN_SIZE - 1
-      ? { id: 'open-app', fireAt: firing.fireAt, ...strings.reminders.openApp, occurrence: null }
+      ? {
+          id: 'open-app',
+          fireAt: firing.fireAt,
+          ...wordsFor(locale).reminders.openApp,
+          occurrence: null,
+        }
       : reminderOf(firing, household, locale),
   );
 }

@@ -1,7 +1,7 @@
 import { formatDay } from '../date-labels';
 import { ASSIGNEES, type Assignee, type Locale, type Names } from '../model';
 import { initialOf, nameOf, peopleOf } from '../people';
-import { strings } from '../strings';
+import { wordsFor } from '../words/catalogue';
 
 export const OPEN_BOX = '☐';
 export const DONE_BOX = '☑';
@@ -38,7 +38,8 @@ export function detailsReader(names: Names, locale: Locale): (line: string) => L
   let months: string[] | undefined;
   const isDueLabel = (label: string): boolean => {
     const day = label.replace(CLOCK, '');
-    if (day === strings.dates.today || day === strings.dates.tomorrow) return true;
+    if (day === wordsFor(locale).dates.today || day === wordsFor(locale).dates.tomorrow)
+      return true;
     months ??= [locale.tag, 'en-US', 'en-GB'].flatMap((tag) =>
       Array.from({ length: 12 }, (_, month) =>
         fold(formatDay(`2001-${String(month + 1).padStart(2, '0')}-01`, 'month', tag)),

@@ -1,6 +1,6 @@
 import type { NewTask } from '../commands/command';
 import { LIMITS, type Locale, type Names } from '../model';
-import { strings } from '../strings';
+import { wordsFor } from '../words/catalogue';
 import { cleanText, LINE_BREAK, textProblem } from '../text';
 import { detailsReader, DONE_BOX, OPEN_BOX } from './line-details';
 
@@ -55,7 +55,7 @@ export function readPastedList(
   locale: Locale,
 ): PastedList | { refusal: string } {
   const lines: { raw: string; bare: string }[] = [];
-  const refusal = strings.problems.tooManyLines(LIMITS.pastedLines);
+  const refusal = wordsFor(locale).paste.tooManyLines(LIMITS.pastedLines);
   for (const [raw] of text.matchAll(LINE)) {
     // Cut, so that the patterns stay quick. Such a line is handed back whole.
     const bare = bareLine(raw.trim().slice(0, LONGEST_LINE));
@@ -86,7 +86,7 @@ export function readPastedList(
         : { ...readDetails(rest), done };
     }
     if (cleanText(task.title) === '') continue;
-    if (raw.trim().length > LONGEST_LINE || textProblem('taskTitle', task.title))
+    if (raw.trim().length > LONGEST_LINE || textProblem('TaskTitle', task.title))
       list.handedBack.push(raw);
     else list.tasks.push(task);
   }

@@ -3,10 +3,12 @@ import type { Chore, Day, Instant } from '../model';
 import { countOpen, listOrder } from '../order';
 import { asOf, withDone } from '../repeats';
 import { rowView, type RowView } from '../row-view';
-import { strings } from '../strings';
+import { glanceWordsFor } from '../words/glance';
 import { rowsThatFit, widgetMetrics, type WidgetMetrics, type WidgetSize } from './layout';
 import type { Snapshot } from './snapshot';
 import { tapsAfter, type Tap } from './taps';
+
+const strings = glanceWordsFor({ tag: 'en' });
 
 /** Everything that a widget shows. The renderers add nothing but shapes. */
 export interface WidgetView {

@@ -1,4 +1,4 @@
-import { strings } from '../../core/strings';
+import { en as strings } from '../../core/words/en/all';
 import type { Connection } from '../ports';
 import { OpenError } from './open-error';
 

@@ -64,7 +64,8 @@ describe("what TinyBase's persister gets wrong on its own", () => {
   test('ticks made while a save is under way are all kept', async ({ rig }) => {
     const ids = await rig.addAll(numbered(100));
     rig.before.sql = () => {
-      if (ids.length > 0) rig.engine.dispatch({ type: 'setDone', taskId: ids.pop(), done: true });
+      if (ids.length > 0)
+        rig.engine.dispatch({ type: 'setDone', taskIds: [ids.pop()], done: true });
     };
     await rig.setDone(ids.pop());
     expect(rig.stored('tasks').filter((task) => task.tick)).toHaveLength(100);

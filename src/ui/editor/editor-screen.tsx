@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { useEngine } from '../shell/context';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { strings } from '../strings';
 import { TaskForm } from './task-form';
 
 function Editor({ id }: { id: string }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { Choices } from '../parts/choices';
 import { Section } from '../parts/section';
 import { useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import type { DraftProps } from './draft';
 
 export function ListSection({ draft, change }: DraftProps): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { REMINDER_OFFSETS, type Task } from '../../core/model';
 import { fireTime } from '../../core/reminders/reminder';
 import { firstOutstandingDay } from '../../core/repeats';
-import { strings } from '../../core/strings';
 import { Choices, type Choice } from '../parts/choices';
 import { Section } from '../parts/section';
+import { strings } from '../strings';
 import type { DraftProps } from './draft';
 
 const words = strings.editor;

@@ -3,11 +3,11 @@ import { dayLabel, dayOfMonth, weekdayName, weekdaysInOrder } from '../../core/d
 import { LIMITS, type Day, type Locale, type Repeat } from '../../core/model';
 import { describeRepeat } from '../../core/repeat-words';
 import { canTakeTurns, firstOutstandingDay } from '../../core/repeats';
-import { strings } from '../../core/strings';
 import { repeatProblem } from '../../core/task-edit';
 import { Choices } from '../parts/choices';
 import { Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
+import { strings } from '../strings';
 import { useIsNarrow } from '../theme/theme';
 import type { DraftProps } from './draft';
 import { Stepper } from './stepper';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { strings } from '../../core/strings';
 import { IconButton } from '../parts/button';
 import { Line } from '../parts/section';
 import { Problem } from '../parts/type';
+import { strings } from '../strings';
 import { useTextScale } from '../theme/text-scale';
 import { TARGET, themed, TYPE } from '../theme/theme';
 
@@ -68,7 +68,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
           />
         </View>
       </Line>
-      <Problem text={isValid ? null : strings.problems.outOfRange(max)} />
+      <Problem text={isValid ? null : strings.editor.outOfRange(max)} />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import type { Assignee, Task } from '../../core/model';
 import { assigneeLabel } from '../../core/people';
 import { asOf } from '../../core/repeats';
-import { strings } from '../../core/strings';
 import { applyEdit, editedFields, repeatProblem, type TaskEdit } from '../../core/task-edit';
 import { textProblem } from '../../core/text';
 import { Button } from '../parts/button';
@@ -15,6 +14,7 @@ import { Problem } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { useAct, useNotify } from '../shell/notices';
 import { useNotificationAccess } from '../shell/notification-access';
+import { strings } from '../strings';
 import { DueSection } from './due-section';
 import { ListSection } from './list-section';
 import { ReminderSection } from './reminder-section';
@@ -42,7 +42,7 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
   const draft = { ...current, ...touched };
   const edit = editedFields(current, draft);
   const isEdited = Object.keys(edit).length > 0;
-  const titleProblem = textProblem('taskTitle', draft.title);
+  const titleProblem = textProblem('TaskTitle', draft.title);
   const result = repeatProblem(draft) ? draft : applyEdit(current, edit, now.day);
   const change = (changed: TaskEdit): void => {
     setTouched((before) => ({ ...before, ...changed }));
@@ -53,14 +53,14 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
     if (!isEdited) return true;
     const { refusal: cause } = engine.dispatch({ type: 'editTask', taskId, edit });
     if (cause && titleProblem) scroller.current?.scrollTo({ y: 0 });
-    else if (cause) setRefusal(cause);
+    else if (cause) setRefusal(strings.refusals[cause]);
     else if (result.reminderOffsetMin !== null) void askOnce();
     return !cause;
   };
   const rescue = (): void => {
     const { refusal: cause } = engine.dispatch({ type: 'editTask', taskId, edit });
     const undo = { type: 'editTask', taskId, edit: editedFields(result, current) } as const;
-    if (cause) notify(strings.notices.notSavedOnLeaving(opened.title, cause));
+    if (cause) notify(strings.notices.notSavedOnLeaving(opened.title, strings.refusals[cause]));
     else notify(strings.notices.savedOnLeaving(result.title), undo);
   };
   const { question, leave } = useLeaving(isEdited, save, rescue);
@@ -108,7 +108,7 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
           label={words.assignee}
           choices={ASSIGNEE_CHOICES.map((value) => ({
             value,
-            label: value === 'none' ? words.none : assigneeLabel(value, settings),
+            label: value === 'none' ? words.none : assigneeLabel(value, settings, locale),
           }))}
           chosen={draft.assignee}
           onChoose={(assignee) => change({ assignee })}

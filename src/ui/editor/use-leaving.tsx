@@ -2,10 +2,10 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { goBack } from '../parts/page';
 import { Question } from '../parts/question';
+import { strings } from '../strings';
 
 const words = strings.editor.leave;
 

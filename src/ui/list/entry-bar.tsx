@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
-import { strings } from '../../core/strings';
 import { IconButton } from '../parts/button';
 import { Problem } from '../parts/type';
 import { WrappingInput } from '../parts/wrapping-input';
+import { strings } from '../strings';
 import { GUTTER, TARGET, themed, TYPE, usePalette } from '../theme/theme';
 import { useEntry } from './use-entry';
 

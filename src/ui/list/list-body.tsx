@@ -1,9 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { shownRows } from '../../core/order';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { TaskList } from './task-list';
 
 const words = strings.list;

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChoreList } from '../../core/model';
-import { strings } from '../../core/strings';
 import { Touch } from '../parts/touch';
 import { IconButton } from '../parts/button';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { GUTTER, TARGET, themed } from '../theme/theme';
 
 const useStyles = themed((palette) => ({

@@ -5,12 +5,12 @@ import type { Chore, Person } from '../../core/model';
 import { shownRows } from '../../core/order';
 import { nameOf } from '../../core/people';
 import { listText, openChoresFor, personHeading } from '../../core/sharing/share-text';
-import { strings } from '../../core/strings';
 import { IconButton } from '../parts/button';
 import { usePopupMenu, type MenuItem } from '../parts/popup-menu';
 import { useEngine } from '../shell/context';
 import { useAct, useNotify } from '../shell/notices';
 import { useShare } from '../shell/use-share';
+import { strings } from '../strings';
 
 const words = strings.list;
 
@@ -33,9 +33,9 @@ function useMenuItems(): () => MenuItem[] {
       const onPress = (): void => {
         const chores = openChoresFor(person, engine.state.rows);
         if (chores.length > 0) send(personHeading(title, name), chores);
-        else notify(words.nothingFor(name));
+        else notify(strings.share.nothingFor(name));
       };
-      return { label: words.sendTasks(name), icon: 'send', onPress };
+      return { label: strings.share.sendTasks(name), icon: 'send', onPress };
     };
 
     const tidying: MenuItem[] = [];
@@ -50,7 +50,7 @@ function useMenuItems(): () => MenuItem[] {
 
     return [
       {
-        label: words.share,
+        label: strings.share.list,
         icon: 'share',
         onPress: () => send(title, shownRows(engine.state.rows, settings.hideCompleted)),
       },

@@ -1,10 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
 import type { Household } from '../../core/household';
-import { strings } from '../../core/strings';
 import { Banner } from '../parts/banner';
 import { Button } from '../parts/button';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
 import { useNotificationAccess } from '../shell/notification-access';
+import { strings } from '../strings';
 
 function hasReminders({ tasks }: Household): boolean {
   for (const task of tasks.values()) if (task.reminderOffsetMin !== null) return true;
@@ -21,10 +21,10 @@ function NotificationsOffBanner({ onDismiss }: { onDismiss(): void }): ReactNode
       text={canAsk || openSettings ? blocked : `${blocked} ${browserHelp}`}
       onDismiss={onDismiss}
     >
-      {canAsk && <Button label={strings.settings.allow} onPress={askOnce} />}
+      {canAsk && <Button label={strings.access.allow} onPress={askOnce} />}
       {!canAsk && openSettings && (
         <Button
-          label={strings.settings.openSettings}
+          label={strings.access.openSettings}
           onPress={() => void openSettings('notifications')}
         />
       )}

@@ -2,12 +2,12 @@ import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SORT_MODES } from '../../core/model';
 import { countOpen } from '../../core/order';
-import { strings } from '../../core/strings';
 import { Touch } from '../parts/touch';
 import { Icon } from '../parts/icon';
 import { usePopupMenu } from '../parts/popup-menu';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { useTextScale } from '../theme/text-scale';
 import { GUTTER, LARGE_TEXT, TARGET, usePalette } from '../theme/theme';
 

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import type { Task } from '../../core/model';
 import { assigneeLabel } from '../../core/people';
 import { isOverdue, rowView, type RowView } from '../../core/row-view';
-import { strings } from '../../core/strings';
 import { Badges } from '../parts/badges';
 import { Touch } from '../parts/touch';
 import { Icon } from '../parts/icon';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { themed, usePalette } from '../theme/theme';
 import { ASSIGN_WIDTH, BOTH_WIDTH, CHECK_WIDTH, rowHeight, linesAllowed } from './row-layout';
 import type { RowRoom } from './row-layout';
@@ -115,7 +115,7 @@ export const TaskRow = memo(function TaskRow({ task, room, actions }: TaskRowPro
         ref={assignButton}
         aria-label={strings.row.assign(
           task.title,
-          assigneeLabel(task.assignee, settings),
+          assigneeLabel(task.assignee, settings, locale),
           view.badges.map(({ initial }) => initial).join(' '),
         )}
         onPress={() => actions.assign(task, assignButton.current)}

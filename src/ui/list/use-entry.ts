@@ -2,10 +2,10 @@ import { useState } from 'react';
 import type { Decision, NewTask } from '../../core/commands/command';
 import { LIMITS } from '../../core/model';
 import { readPastedList, startsWithOurBox } from '../../core/sharing/paste';
-import { strings } from '../../core/strings';
 import { cleanText, LINE_BREAK } from '../../core/text';
 import { useEngine } from '../shell/context';
 import { useNotify } from '../shell/notices';
+import { strings } from '../strings';
 
 export interface Entry {
   text: string;
@@ -30,20 +30,20 @@ export function useEntry(onAdded: (task: { id: string }) => void): Entry {
 
   const addLine = (title: string): void => {
     const refusal = cleanText(title) === '' ? undefined : add([{ title }]).refusal;
-    setField({ text: refusal ? title : '', problem: refusal ?? null });
+    setField({ text: refusal ? title : '', problem: refusal ? strings.refusals[refusal] : null });
   };
 
   const addLines = (pasted: string): void => {
     const list = readPastedList(pasted, engine.state.settings, engine.state.locale);
     if ('refusal' in list) return setField({ text: pasted, problem: list.refusal });
     const { refusal, undo } = add(list.tasks);
-    if (refusal) return setField({ text: pasted, problem: refusal });
+    if (refusal) return setField({ text: pasted, problem: strings.refusals[refusal] });
 
-    if (undo) notify(strings.notices.added(list.tasks.length, list.heading), undo);
+    if (undo) notify(strings.paste.added(list.tasks.length, list.heading), undo);
     const left = list.handedBack.length;
     setField({
       text: list.handedBack.join('\n'),
-      problem: left > 0 ? strings.problems.linesTooLong(left, LIMITS.taskTitleLength) : null,
+      problem: left > 0 ? strings.paste.linesTooLong(left, LIMITS.taskTitleLength) : null,
     });
   };
 

@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import type { View } from 'react-native';
 import { ASSIGNEES, type Task } from '../../core/model';
 import { assigneeLabel } from '../../core/people';
-import { strings } from '../../core/strings';
 import type { ShowMenu } from '../parts/popup-menu';
 import { useDevice, useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
+import { strings } from '../strings';
 import { useRowMotion } from './row-motion';
 
 export interface RowActions {
@@ -30,12 +30,12 @@ export function useRowActions(showMenu: ShowMenu): RowActions {
         tickFeedback();
         animateNextMove();
         const say = vanishes ? (): string => strings.notices.ticked(title) : undefined;
-        act({ type: 'setDone', taskId, done: !tick }, say);
+        act({ type: 'setDone', taskIds: [taskId], done: !tick }, say);
       },
       edit: ({ id }) => router.navigate({ pathname: '/task', params: { id } }),
       assign(task, from) {
         const items = ASSIGNEES.map((assignee) => ({
-          label: assigneeLabel(assignee, engine.state.settings),
+          label: assigneeLabel(assignee, engine.state.settings, engine.state.locale),
           checked: assignee === task.assignee,
           onPress: (): void => act({ type: 'editTask', taskId: task.id, edit: { assignee } }),
         }));

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { strings } from '../../core/strings';
 import { IconButton } from '../parts/button';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { themed } from '../theme/theme';
 
 /** The hint waits until there is a list worth putting on the home screen. */

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import type { ChoreList } from '../../core/model';
-import { strings } from '../../core/strings';
+import type { Refusal } from '../../core/refusal';
 import { Button } from '../parts/button';
 import { Field } from '../parts/field';
 import { Question } from '../parts/question';
 import { Type } from '../parts/type';
 import { useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
+import { strings } from '../strings';
 
 const words = strings.lists;
 
@@ -18,7 +19,7 @@ interface ListQuestionProps {
 export function RenameQuestion({ list, onClose }: ListQuestionProps): ReactNode {
   const { dispatch } = useEngine();
   const [title, setTitle] = useState(list.title);
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<Refusal | null>(null);
   const rename = (): void => {
     const { refusal } = dispatch({ type: 'renameList', listId: list.id, title });
     if (refusal) setProblem(refusal);

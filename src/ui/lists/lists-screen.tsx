@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { countsByList, type ListCounts } from '../../core/list-counts';
 import type { ChoreList } from '../../core/model';
-import { strings } from '../../core/strings';
+import type { Refusal } from '../../core/refusal';
 import { Touch } from '../parts/touch';
 import { Button, IconButton } from '../parts/button';
 import { Field } from '../parts/field';
@@ -10,6 +10,7 @@ import { goBack, Page } from '../parts/page';
 import { Section } from '../parts/section';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { themed } from '../theme/theme';
 import { DeleteQuestion, RenameQuestion } from './list-questions';
 
@@ -25,7 +26,7 @@ const useStyles = themed((palette) => ({
 function NewList(): ReactNode {
   const { dispatch } = useEngine();
   const [title, setTitle] = useState('');
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<Refusal | null>(null);
   const create = (): void => {
     const { refusal = null } = dispatch({ type: 'addList', title });
     setProblem(refusal);
@@ -62,7 +63,7 @@ export function ListsScreen(): ReactNode {
   return (
     <Page heading={words.heading}>
       <NewList />
-      <Section note={isOnlyList ? strings.problems.lastList : null}>
+      <Section note={isOnlyList ? strings.refusals.lastList : null}>
         {lists.map((list, index) => {
           const isActive = list.id === settings.activeListId;
           const { open: openCount, total } = counts.get(list.id) ?? EMPTY;

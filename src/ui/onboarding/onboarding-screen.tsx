@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
-import { strings } from '../../core/strings';
+import type { Refusal } from '../../core/refusal';
 import { textProblem } from '../../core/text';
 import { Button } from '../parts/button';
 import { Icon } from '../parts/icon';
@@ -9,6 +9,7 @@ import { Screen } from '../parts/page';
 import { Section } from '../parts/section';
 import { Type } from '../parts/type';
 import { useEngine } from '../shell/context';
+import { strings } from '../strings';
 import { usePalette } from '../theme/theme';
 import { Emblem } from './emblem';
 
@@ -28,9 +29,12 @@ export function OnboardingScreen(): ReactNode {
   const [wasRefused, setRefused] = useState(false);
   const partner = useRef<TextInput>(null);
 
-  const finish = (): void => setRefused(!!dispatch({ type: 'onboard', nameA, nameB }).refusal);
-  const problemOf = (name: string): string | null =>
-    wasRefused || name.trim() ? textProblem('name', name) : null;
+  const finish = (): void =>
+    setRefused(
+      !!dispatch({ type: 'onboard', nameA, nameB, listTitle: strings.firstListTitle }).refusal,
+    );
+  const problemOf = (name: string): Refusal | null =>
+    wasRefused || name.trim() ? textProblem('Name', name) : null;
 
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { strings } from '../../core/strings';
+import { strings } from '../strings';
 import { GUTTER, RADIUS, themed } from '../theme/theme';
 import { IconButton } from './button';
 import { Type } from './type';

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { Refusal } from '../../core/refusal';
+import { strings } from '../strings';
 import { TARGET, themed, TYPE, usePalette } from '../theme/theme';
 import { Problem, Type } from './type';
 import { WrappingInput, type WrappingInputProps } from './wrapping-input';
@@ -27,7 +29,7 @@ const useStyles = themed((palette) => ({
 
 interface FieldProps extends WrappingInputProps {
   label: string;
-  problem: string | null;
+  problem: Refusal | null;
   /** Stands at the end of the input. */
   children?: ReactNode;
 }
@@ -49,7 +51,7 @@ export function Field({ label, problem, children, ...props }: FieldProps): React
         />
         {children}
       </View>
-      <Problem text={problem} style={styles.aside} />
+      <Problem text={problem && strings.refusals[problem]} style={styles.aside} />
     </View>
   );
 }

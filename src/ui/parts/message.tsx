@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { strings } from '../../core/strings';
+import { strings } from '../strings';
 import { themed, usePalette } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Person } from '../../core/model';
 import { initialOf } from '../../core/people';
-import { strings } from '../../core/strings';
+import type { Refusal } from '../../core/refusal';
 import { cleanText } from '../../core/text';
+import { strings } from '../strings';
 import { Badges } from './badges';
 import { usePalette } from '../theme/theme';
 import { Field } from './field';
@@ -11,7 +12,7 @@ import type { WrappingInputProps } from './wrapping-input';
 interface NameFieldProps extends WrappingInputProps {
   person: Person;
   value: string;
-  problem: string | null;
+  problem: Refusal | null;
 }
 
 /** A person's name, beside the badge that it will give them. */

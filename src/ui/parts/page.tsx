@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { strings } from '../../core/strings';
+import { strings } from '../strings';
 import { COLUMN_WIDTH, GUTTER, themed } from '../theme/theme';
 import { IconButton } from './button';
 import { Type } from './type';

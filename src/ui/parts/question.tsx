@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { strings } from '../../core/strings';
+import { strings } from '../strings';
 import { Button } from './button';
 import { Type } from './type';
 

@@ -4,10 +4,10 @@ import { formatDay } from '../../core/date-labels';
 import type { Locale, Names } from '../../core/model';
 import { badgesOf } from '../../core/people';
 import type { Recap } from '../../core/recap';
-import { strings } from '../../core/strings';
 import { Badges } from '../parts/badges';
 import { Icon } from '../parts/icon';
 import { Type } from '../parts/type';
+import { strings } from '../strings';
 import { themed, usePalette } from '../theme/theme';
 import { DayBars, shareColor } from './day-bars';
 

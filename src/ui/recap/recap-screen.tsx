@@ -1,7 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type View } from 'react-native';
 import { recapOf, recapText } from '../../core/recap';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
 import { Page } from '../parts/page';
@@ -9,6 +8,7 @@ import { Section } from '../parts/section';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { useShare } from '../shell/use-share';
+import { strings } from '../strings';
 import { RecapCard, TITLES_ON_CARD } from './recap-card';
 
 const words = strings.recap;
@@ -20,7 +20,7 @@ export function RecapScreen(): ReactNode {
   const share = useShare();
   const state = useEngineState((all) => all);
   const recap = useMemo(
-    () => recapOf(engine.household.events.values(), state.settings, state.now.at),
+    () => recapOf(engine.household.events.values(), state.settings, state.now.at, state.locale),
     [engine, state],
   );
   const card = useRef<View>(null);
@@ -34,7 +34,8 @@ export function RecapScreen(): ReactNode {
     );
   }
 
-  const shareText = (): void => void share((sharing) => sharing.text(recapText(recap)));
+  const shareText = (): void =>
+    void share((sharing) => sharing.text(recapText(recap, state.locale)));
   const sharePicture = (): void => {
     const view = card.current;
     if (view) void share((sharing) => sharing.picture(view));

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { AdConsent } from '../../core/model';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Line, Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
 import { useNotify } from '../shell/notices';
+import { strings } from '../strings';
 
-const words = strings.settings;
+const words = strings.ads;
 
 export function AdsSection(): ReactNode {
   const { ads } = useDevice();

@@ -2,10 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { Person } from '../../core/model';
 import { nameOf } from '../../core/people';
-import { strings } from '../../core/strings';
+import type { Refusal } from '../../core/refusal';
 import { NameField } from '../parts/name-field';
 import { Section } from '../parts/section';
 import { useEngine } from '../shell/context';
+import { strings } from '../strings';
 
 /** Saves as it is typed. While the text is no valid name, the name from before the edit stands. */
 function NameSetting({ person }: { person: Person }): ReactNode {
@@ -13,9 +14,9 @@ function NameSetting({ person }: { person: Person }): ReactNode {
   const storedName = (): string => nameOf(person, engine.state.settings);
   const [before, setBefore] = useState(storedName);
   const [text, setText] = useState(before);
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<Refusal | null>(null);
 
-  const rename = (name: string): string | undefined =>
+  const rename = (name: string): Refusal | undefined =>
     engine.dispatch({ type: 'editSettings', edit: { [`name${person}`]: name } }).refusal;
   const onChangeText = (name: string): void => {
     const refusal = rename(name);

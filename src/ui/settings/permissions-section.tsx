@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../core/strings';
 import type { NotificationAccess, Permission } from '../../engine/device';
 import { Button } from '../parts/button';
 import { Line, Section } from '../parts/section';
 import { Type } from '../parts/type';
 import { useDevice } from '../shell/context';
 import { useNotificationAccess } from '../shell/notification-access';
+import { strings } from '../strings';
 
-const words = strings.settings;
+const words = strings.access;
 
 const styles = StyleSheet.create({ status: { marginRight: 6 } });
 

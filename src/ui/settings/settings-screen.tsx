@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { Page } from '../parts/page';
 import { Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
 import { useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { AdsSection } from './ads-section';
 import { NamesSection } from './names-section';
 import { PermissionsSection } from './permissions-section';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import { TEXT_SIZES } from '../../core/model';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Choices } from '../parts/choices';
 import { Line, Section } from '../parts/section';
 import { PercentSlider } from '../parts/slider';
 import { Type } from '../parts/type';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
+import { strings } from '../strings';
 import { Wallpaper } from '../widget/wallpaper';
 
 const words = strings.settings;
@@ -49,7 +49,7 @@ export function WidgetSection(): ReactNode {
         snapshot={snapshot}
         now={state.now.at}
         onOpen={router.dismissTo}
-        onSetDone={(taskId, done) => dispatch({ type: 'setDone', taskId, done })}
+        onSetDone={(taskId, done) => dispatch({ type: 'setDone', taskIds: [taskId], done })}
         style={styles.wallpaper}
       />
       {widgetPage && (

@@ -1,9 +1,9 @@
 import { router, SplashScreen, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { causeOf } from '../../core/errors';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
+import { strings } from '../strings';
 import { Frame } from './frame';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { isDamage } from '../../engine/storage/open-error';
 import { Banner } from '../parts/banner';
+import { strings } from '../strings';
 import { useEngineState } from './context';
 import { StartAfreshButton } from './start-afresh';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
 import { Screen } from '../parts/page';
+import { strings } from '../strings';
 
 export function NotFoundScreen({ heading = strings.lost.noPage }: { heading?: string }): ReactNode {
   return (

@@ -2,9 +2,9 @@ import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import type { Command } from '../../core/commands/command';
-import { strings } from '../../core/strings';
 import { Touch } from '../parts/touch';
 import { Type } from '../parts/type';
+import { strings } from '../strings';
 import { useTextScale } from '../theme/text-scale';
 import { COLUMN_WIDTH, TARGET, usePalette } from '../theme/theme';
 import { useEngine, useProvided } from './context';
@@ -53,7 +53,7 @@ export function NoticeProvider({ children }: { children: ReactNode }): ReactNode
   const undo = (command: Command): void => {
     uncover();
     const { refusal } = dispatch(command);
-    if (refusal) notify(refusal);
+    if (refusal) notify(strings.refusals[refusal]);
   };
 
   return (
@@ -96,7 +96,7 @@ export function useAct(): Act {
   return useCallback<Act>(
     (command, say) => {
       const { refusal, undo, writes } = dispatch(command);
-      if (refusal) notify(refusal);
+      if (refusal) notify(strings.refusals[refusal]);
       else if (say && writes.length > 0) notify(say(writes.length), undo);
     },
     [dispatch, notify],

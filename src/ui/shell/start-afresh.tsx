@@ -1,8 +1,8 @@
 import { createContext, useState, type ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import { Button } from '../parts/button';
 import { Question } from '../parts/question';
 import { Type } from '../parts/type';
+import { strings } from '../strings';
 import { useProvided } from './context';
 
 const words = strings.storage;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { strings } from '../../core/strings';
 import type { OpenError } from '../../engine/storage/open-error';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
+import { strings } from '../strings';
 import { StartAfreshButton } from './start-afresh';
 
 const words = strings.storage;

@@ -1,6 +1,6 @@
 import { causeOf } from '../../core/errors';
-import { strings } from '../../core/strings';
 import type { ShareResult, Sharing } from '../../engine/device';
+import { strings } from '../strings';
 import { useDevice } from './context';
 import { useNotify } from './notices';
 
@@ -13,9 +13,9 @@ export function useShare(): Share {
   return async (send) => {
     try {
       const result = await send(sharing);
-      if (result !== 'shared') notify(strings.notices[result]);
+      if (result !== 'shared') notify(strings.share[result]);
     } catch (error) {
-      notify(strings.notices.shareFailed(causeOf(error)));
+      notify(strings.share.failed(causeOf(error)));
     }
   };
 }

@@ -2,13 +2,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import type { Scheme } from '../../core/palette';
 import type { RowView } from '../../core/row-view';
-import { strings } from '../../core/strings';
 import { widgetColors, type WidgetColors } from '../../core/widget/colors';
 import type { WidgetMetrics, WidgetSize } from '../../core/widget/layout';
 import { DOUBLE_TAP_MS } from '../../core/widget/taps';
 import { ADD_PATH, dueText, type WidgetView } from '../../core/widget/view';
 import { Badges } from '../parts/badges';
 import { Touch } from '../parts/touch';
+import { strings } from '../strings';
 
 const styles = StyleSheet.create({
   widget: { borderRadius: 22, overflow: 'hidden' },

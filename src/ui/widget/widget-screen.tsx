@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { strings } from '../../core/strings';
 import { Type } from '../parts/type';
 import { useDevice } from '../shell/context';
+import { strings } from '../strings';
 import { LiveWidget } from './live-widget';
 
 const styles = StyleSheet.create({

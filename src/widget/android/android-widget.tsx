@@ -3,13 +3,15 @@ import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-andro
 import { URL_SCHEME } from '../../core/identity';
 import { badgeLook, type Scheme } from '../../core/palette';
 import type { RowView } from '../../core/row-view';
-import { strings } from '../../core/strings';
+import { glanceWordsFor } from '../../core/words/glance';
 import { widgetColors, type WidgetColors } from '../../core/widget/colors';
 import type { WidgetMetrics } from '../../core/widget/layout';
 import { targetOf } from '../../core/widget/taps';
 import { ADD_PATH, dueText, spokenState, type WidgetView } from '../../core/widget/view';
 
 // The library calls these functions itself: no hooks, and no null or Fragment as a result.
+
+const strings = glanceWordsFor({ tag: 'en' });
 
 export const TICK_ACTION = 'SET_DONE';
 

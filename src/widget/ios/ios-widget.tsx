@@ -4,11 +4,13 @@ import type { ReactElement } from 'react';
 import { URL_SCHEME } from '../../core/identity';
 import { badgeLook } from '../../core/palette';
 import type { RowView } from '../../core/row-view';
-import { strings } from '../../core/strings';
+import { glanceWordsFor } from '../../core/words/glance';
 import type { WidgetColors } from '../../core/widget/colors';
 import type { WidgetMetrics } from '../../core/widget/layout';
 import { targetOf } from '../../core/widget/taps';
 import { ADD_PATH, dueText, spokenState, type WidgetView } from '../../core/widget/view';
+
+const strings = glanceWordsFor({ tag: 'en' });
 
 interface Look {
   colors: WidgetColors;

@@ -35,7 +35,7 @@ export async function manyTaps(phone, count, seed) {
     ideal.set(edit);
     ideal.tick(id.ideal);
     await phone.set(edit);
-    await phone.dispatch({ type: 'setDone', taskId: id.real, done: true });
+    await phone.dispatch({ type: 'setDone', taskIds: [id.real], done: true });
   };
   /** Kills the process at the commit of its next save: just before it, or just after. */
   const crashAtCommit = async (work, mishap) => {
@@ -71,7 +71,7 @@ export async function manyTaps(phone, count, seed) {
 
     const box = random.pick(phone.widget().boxes);
     const deliver = phone.touch(box);
-    ideal.do({ type: 'setDone', taskId: ids.get(box.title).ideal, done: !box.isDone });
+    ideal.do({ type: 'setDone', taskIds: [ids.get(box.title).ideal], done: !box.isDone });
     tapped++;
 
     if (random.oneIn(50)) {

@@ -66,7 +66,8 @@ export class Phone {
     return decision;
   }
 
-  onboard = (nameA = 'Sam', nameB = 'Kai') => this.dispatch({ type: 'onboard', nameA, nameB });
+  onboard = (nameA = 'Sam', nameB = 'Kai') =>
+    this.dispatch({ type: 'onboard', nameA, nameB, listTitle: 'Chores' });
   set = (edit) => this.dispatch({ type: 'editSettings', edit });
 
   async add(title, edit = {}) {

@@ -1,0 +1,19 @@
+import { common } from './common';
+import { editor } from './editor';
+import { faults } from './faults';
+import { glance } from './glance';
+import { list } from './list';
+import { pages } from './pages';
+import { sharing } from './sharing';
+import { system } from './system';
+
+export const en = {
+  ...common,
+  ...editor,
+  ...faults,
+  ...glance,
+  ...list,
+  ...pages,
+  ...sharing,
+  ...system,
+};
