@@ -99,6 +99,8 @@ export const EventSchema = v.object({
   title: v.string(),
   assignee: v.picklist(ASSIGNEES),
   completedAt: v.number(),
+  /** Whether the task was a repeat. Format 1 did not record it. */
+  repeats: v.optional(v.boolean(), false),
 });
 export type CompletionEvent = v.InferOutput<typeof EventSchema>;
 

@@ -8,7 +8,7 @@ const REMEMBERED_TAPS = 50;
 
 export function eventOf(task: Task, id: string, completedAt: Instant): CompletionEvent {
   const { listId, title, assignee } = task;
-  return { id, taskId: task.id, listId, title, assignee, completedAt };
+  return { id, taskId: task.id, listId, title, assignee, completedAt, repeats: !!task.repeat };
 }
 
 /** A tick and its event are written together, and an untick takes back exactly that event. */
