@@ -6,7 +6,7 @@ import { Problem } from '../parts/type';
 import { WrappingInput } from '../parts/wrapping-input';
 import { strings } from '../strings';
 import { GUTTER, TARGET, themed, TYPE, usePalette } from '../theme/theme';
-import { useEntry } from './use-entry';
+import { useEntry, type OnAdded } from './use-entry';
 
 const useStyles = themed((palette) => ({
   bar: { paddingHorizontal: GUTTER, paddingTop: 6, paddingBottom: 10, gap: 6 },
@@ -32,13 +32,13 @@ const useStyles = themed((palette) => ({
 }));
 
 interface EntryBarProps {
-  onAdded(task: { id: string }): void;
+  onAdded: OnAdded;
 }
 
 export const EntryBar = memo(function EntryBar({ onAdded }: EntryBarProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const { text, problem, change, submit } = useEntry(onAdded);
+  const { text, problem, change, submit, review, inputProps } = useEntry(onAdded);
   const input = useRef<TextInput>(null);
 
   // The widget's "+" opens the list with this parameter.
@@ -59,6 +59,7 @@ export const EntryBar = memo(function EntryBar({ onAdded }: EntryBarProps): Reac
       <Problem text={problem} style={styles.problem} />
       <View style={styles.line}>
         <WrappingInput
+          {...inputProps}
           ref={input}
           aria-label={strings.list.entry}
           placeholder={strings.list.entry}
@@ -78,6 +79,7 @@ export const EntryBar = memo(function EntryBar({ onAdded }: EntryBarProps): Reac
           style={styles.add}
         />
       </View>
+      {review}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../parts/page';
 import { AdSlot, useFingerWatch } from './ad-slot';
@@ -18,6 +18,7 @@ export function ListScreen(): ReactNode {
   const [fingers, touchHandlers] = useFingerWatch();
   // A new object each time, so that the list can tell one addition from the next.
   const [added, setAdded] = useState<{ id: string } | null>(null);
+  const onAdded = useCallback(([id = '']: readonly string[]) => setAdded({ id }), []);
   return (
     <Screen>
       <View style={styles.fill} {...touchHandlers}>
@@ -29,7 +30,7 @@ export function ListScreen(): ReactNode {
         <ListBody added={added} />
         <PermissionBanner />
         <AdSlot fingers={fingers} />
-        <EntryBar onAdded={setAdded} />
+        <EntryBar onAdded={onAdded} />
       </View>
     </Screen>
   );
