@@ -12,16 +12,18 @@ interface BadgesProps {
   badges: readonly Badge[];
   size: number;
   palette: Palette;
+  /** For a finished row. */
+  quiet?: boolean;
 }
 
 /** Hidden from screen readers, which hear the names from whatever the badges stand beside. */
-export function Badges({ badges, size, palette }: BadgesProps): ReactNode {
+export function Badges({ badges, size, palette, quiet }: BadgesProps): ReactNode {
   return (
     <View style={styles.badges} aria-hidden>
       {badges.map(({ person, initial }) => {
-        const { fill, radius, font } = badgeLook(person, size, palette);
+        const { fill, ink, radius, font } = badgeLook(person, size, palette, quiet);
         const shape = { width: size, height: size, lineHeight: size, borderRadius: radius };
-        const paint = { backgroundColor: fill, color: palette.onPerson, fontSize: font };
+        const paint = { backgroundColor: fill, color: ink, fontSize: font };
         return (
           <Text key={person} allowFontScaling={false} style={[styles.badge, shape, paint]}>
             {initial}

@@ -12,13 +12,15 @@ const useStyles = themed((palette) => ({
     maxWidth: '100%',
     minHeight: TARGET,
     minWidth: TARGET,
-    paddingHorizontal: 8,
+    padding: 5,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: palette.ground,
+    backgroundColor: palette.control,
   },
   chosen: { backgroundColor: palette.accent },
+  // One weight for all, so that a choice does not change the widths under the finger.
+  label: { maxWidth: '100%', fontWeight: '500', textAlign: 'center' },
   disabled: { opacity: 0.45 },
 }));
 
@@ -66,11 +68,7 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactNode {
               disabled && styles.disabled,
             ]}
           >
-            <Type
-              variant={isOn ? 'label' : 'note'}
-              tone={isOn ? 'onAccent' : 'ink'}
-              numberOfLines={1}
-            >
+            <Type variant="note" tone={isOn ? 'onAccent' : 'ink'} style={styles.label}>
               {choice.label}
             </Type>
           </Touch>
