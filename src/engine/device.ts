@@ -55,7 +55,10 @@ export interface AdProvider {
   readonly isLive: boolean;
   /** Shows the consent form where one is required. Elsewhere, `choice` stands. */
   getConsent(choice: AdConsent): Promise<AdConsent>;
-  /** Where the consent form is the law's choice of record, opens it in place of taking `choice`. */
+  /**
+   * Where the consent form is the law's choice of record, opens it in place of taking `choice`.
+   * Either way, the result is `denied` where iOS does not allow tracking.
+   */
   setConsent(choice: AdConsent): Promise<AdConsent>;
   usesConsentForm(): Promise<boolean>;
   showBanner(request: BannerRequest): ReactNode;

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
 import { Platform } from 'react-native';
 import {
   AdsConsent,
@@ -19,6 +20,11 @@ function bannerId(): string {
   return Constants.expoConfig?.extra?.bannerIds?.[Platform.OS] ?? TestIds.BANNER;
 }
 
+/** iOS must allow tracking too. It prompts once, and only those who want personalised ads. */
+async function withTracking(isWanted: boolean): Promise<AdConsent> {
+  return isWanted && (await requestTrackingPermissionsAsync()).granted ? 'granted' : 'denied';
+}
+
 /** Starts the ad library only where consent allows it. */
 async function consentNow(choice: AdConsent): Promise<AdConsent> {
   if (!(await AdsConsent.getConsentInfo()).canRequestAds) return 'unknown';
@@ -28,8 +34,9 @@ async function consentNow(choice: AdConsent): Promise<AdConsent> {
     const purposes = await AdsConsent.getPurposeConsents();
     isGranted = PERSONALISING_PURPOSES.every((purpose) => purposes[purpose - 1] === '1');
   }
+  const consent = await withTracking(isGranted);
   await MobileAds().initialize();
-  return isGranted ? 'granted' : 'denied';
+  return consent;
 }
 
 export const ads: AdProvider = {
@@ -42,7 +49,7 @@ export const ads: AdProvider = {
   },
 
   async setConsent(choice) {
-    if (!(await ads.usesConsentForm())) return choice;
+    if (!(await ads.usesConsentForm())) return withTracking(choice === 'granted');
     await AdsConsent.showPrivacyOptionsForm();
     // Outside GDPR the form is an opt-out whose answer we cannot read, so it grants nothing.
     return consentNow('denied');

@@ -1,15 +1,25 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
+import { Keyboard, Platform, View, type ViewProps } from 'react-native';
 import type { AdConsent } from '../../core/model';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
+import { themed } from '../theme/theme';
 
 /** How long the screen must have gone untouched before the banner takes or gives up its room. */
 const CALM_MS = 1500;
 
-const styles = StyleSheet.create({
-  shown: { alignItems: 'center', paddingVertical: 8 },
+const useStyles = themed((palette) => ({
+  // The rule and the room around it keep a thumb that aims at the entry field off the ad.
+  shown: {
+    alignItems: 'center',
+    marginTop: 6,
+    paddingTop: 12,
+    paddingBottom: 4,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+  // Still mounted, since a new banner would ask for a new ad.
   collapsed: { alignItems: 'center', height: 0, overflow: 'hidden' },
-});
+}));
 
 export interface Fingers {
   areAway(): boolean;
@@ -47,7 +57,8 @@ function useConsent(): AdConsent {
 function useIsTyping(): boolean {
   const [isTyping, setTyping] = useState(false);
   useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => setTyping(true));
+    const showing = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+    const shown = Keyboard.addListener(showing, () => setTyping(true));
     const hidden = Keyboard.addListener('keyboardDidHide', () => setTyping(false));
     return () => [shown, hidden].forEach((listener) => listener.remove());
   }, []);
@@ -62,27 +73,29 @@ function AdBanner({
   personalised: boolean;
 }): ReactNode {
   const { ads } = useDevice();
+  const styles = useStyles();
+  const isTyping = useIsTyping();
   const [isLoaded, setLoaded] = useState(false);
   const [isShown, setShown] = useState(false);
+  if (isTyping && isShown) setShown(false);
   useEffect(() => {
-    if (isShown === isLoaded) return;
+    if (isTyping || isShown === isLoaded) return;
     const timer = setInterval(() => fingers.areAway() && setShown(isLoaded), CALM_MS / 3);
     return () => clearInterval(timer);
-  }, [fingers, isLoaded, isShown]);
+  }, [fingers, isLoaded, isShown, isTyping]);
 
   const onLoaded = (): void => setLoaded(true);
   const onFailed = (): void => setLoaded(false);
   return (
-    <View style={isShown ? styles.shown : styles.collapsed}>
+    <View aria-hidden={!isShown} style={isShown ? styles.shown : styles.collapsed}>
       {ads.showBanner({ personalised, onLoaded, onFailed })}
     </View>
   );
 }
 
-/** It takes its room from the foot of the list, so neither the rows nor the entry field move. */
+/** The banner at the bottom edge. It takes no room until there is an ad, nor while typing. */
 export const AdSlot = memo(function AdSlot({ fingers }: { fingers: Fingers }): ReactNode {
   const consent = useConsent();
-  const isTyping = useIsTyping();
-  if (consent === 'unknown' || isTyping) return null;
+  if (consent === 'unknown') return null;
   return <AdBanner key={consent} fingers={fingers} personalised={consent === 'granted'} />;
 });

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { AdConsent } from '../../core/model';
 import { Button } from '../parts/button';
@@ -19,7 +20,10 @@ export function AdsSection(): ReactNode {
 
   const choose = (choice: AdConsent): void =>
     void ads.setConsent(choice).then(
-      (adConsent) => dispatch({ type: 'editSettings', edit: { adConsent } }),
+      (adConsent) => {
+        dispatch({ type: 'editSettings', edit: { adConsent } });
+        if (!usesForm && adConsent !== choice) notify(words.trackingRefused);
+      },
       () => notify(words.adFormFailed),
     );
 
@@ -36,6 +40,7 @@ export function AdsSection(): ReactNode {
           onChange={(isOn) => choose(isOn ? 'granted' : 'denied')}
         />
       )}
+      <Button kind="soft" label={strings.privacy.heading} onPress={() => router.push('/privacy')} />
     </Section>
   );
 }

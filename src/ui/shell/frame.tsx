@@ -21,10 +21,13 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
         <StatusBar style="auto" />
         <View role="main" style={[FILL, { backgroundColor: PALETTES[scheme].ground }]}>
           <Portal.Host>
-            {/* Android is edge to edge, so there too the keyboard covers the window. */}
-            <KeyboardAvoidingView behavior="padding" style={FILL}>
-              <SafeAreaView style={FILL}>{children}</SafeAreaView>
-            </KeyboardAvoidingView>
+            <SafeAreaView style={FILL}>
+              {/* Inside the safe area, so that the home bar's room counts towards the keyboard's.
+                  Android is edge to edge, so there too the keyboard covers the window. */}
+              <KeyboardAvoidingView behavior="padding" style={FILL}>
+                {children}
+              </KeyboardAvoidingView>
+            </SafeAreaView>
           </Portal.Host>
         </View>
       </ThemeProvider>

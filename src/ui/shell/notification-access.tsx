@@ -1,12 +1,17 @@
-import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import type { Household } from '../../core/household';
 import type { NotificationAccess } from '../../engine/device';
+import { Button } from '../parts/button';
+import { Question } from '../parts/question';
+import { Type } from '../parts/type';
+import { strings } from '../strings';
 import { useDevice, useEngine, useProvided } from './context';
 
 interface AccessControl {
   /** Null until the system has answered. */
   access: NotificationAccess | null;
-  /** Asks for permission, if the user has not yet been asked. */
+  /** Asks for whatever reminders need and the user has not yet been asked for. */
   askOnce(): Promise<void>;
 }
 
@@ -16,10 +21,38 @@ export function useNotificationAccess(): AccessControl {
   return useProvided(AccessContext);
 }
 
+export function hasReminders({ tasks }: Household, atLeast = 1): boolean {
+  let found = 0;
+  for (const task of tasks.values()) {
+    if (task.reminderOffsetMin !== null && ++found === atLeast) return true;
+  }
+  return false;
+}
+
+/** Android has no prompt for this permission, only a page of its settings. */
+function ExactAlarmsQuestion({ onClose }: { onClose(): void }): ReactNode {
+  const { openSettings } = useDevice().notifications;
+  const allow = (): void => {
+    onClose();
+    void openSettings?.('exactAlarms');
+  };
+  return (
+    <Question
+      heading={strings.access.onTimeQuestion}
+      answers={<Button label={strings.access.openSettings} onPress={allow} />}
+      onDismiss={onClose}
+    >
+      <Type>{strings.access.onTimeHelp}</Type>
+    </Question>
+  );
+}
+
 export function NotificationAccessProvider({ children }: { children: ReactNode }): ReactNode {
   const { notifications } = useDevice();
   const engine = useEngine();
   const [access, setAccess] = useState<NotificationAccess | null>(null);
+  const [isAskingExact, setAskingExact] = useState(false);
+  const hasAskedExact = useRef(false);
 
   useEffect(() => {
     const read = (): void => void notifications.access().then(setAccess);
@@ -33,11 +66,22 @@ export function NotificationAccessProvider({ children }: { children: ReactNode }
       access,
       async askOnce() {
         if (access?.notifications === 'unasked') await notifications.ask();
-        setAccess(await notifications.access());
+        const given = await notifications.access();
+        setAccess(given);
+        const wouldBeLate = given.notifications === 'granted' && given.exactAlarms === 'denied';
+        if (wouldBeLate && !hasAskedExact.current && !hasReminders(engine.household, 2)) {
+          hasAskedExact.current = true;
+          setAskingExact(true);
+        }
         await engine.refresh();
       },
     }),
     [access, engine, notifications],
   );
-  return <AccessContext value={control}>{children}</AccessContext>;
+  return (
+    <AccessContext value={control}>
+      {children}
+      {isAskingExact && <ExactAlarmsQuestion onClose={() => setAskingExact(false)} />}
+    </AccessContext>
+  );
 }

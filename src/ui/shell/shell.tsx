@@ -1,5 +1,5 @@
 import { Slot, useSegments } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Device } from '../../engine/device';
 import { DeviceContext } from './context';
 import { EngineGate } from './engine-gate';
@@ -12,12 +12,21 @@ const HOME = (
   </EngineGate>
 );
 
+/** Whether a browser is on a page that needs no household, and so neither database nor onboarding. */
+function useStandsAlone(isBrowser: boolean): boolean {
+  const page = useSegments()[0];
+  // A store links to the privacy policy. Reached from Settings, it is a screen like the others.
+  const [cameForPolicy, setCameForPolicy] = useState(page === 'privacy');
+  if (cameForPolicy && page !== 'privacy') setCameForPolicy(false);
+  // The widget's page stands for a home screen with the app closed.
+  return isBrowser && (page === 'widget' || cameForPolicy);
+}
+
 export function Shell({ device }: { device: Device }): ReactNode {
-  // The widget's page stands for a home screen with the app closed, so it opens no database.
-  const isWidgetPage = useSegments()[0] === 'widget' && device.widgetPage !== null;
+  const standsAlone = useStandsAlone(device.widgetPage !== null);
   return (
     <DeviceContext value={device}>
-      <Frame>{isWidgetPage ? <Slot /> : HOME}</Frame>
+      <Frame>{standsAlone ? <Slot /> : HOME}</Frame>
     </DeviceContext>
   );
 }

@@ -4,6 +4,7 @@ import { faults } from './faults';
 import { glance } from './glance';
 import { list } from './list';
 import { pages } from './pages';
+import { privacy } from './privacy';
 import { sharing } from './sharing';
 import { system } from './system';
 
@@ -14,6 +15,7 @@ export const en = {
   ...glance,
   ...list,
   ...pages,
+  ...privacy,
   ...sharing,
   ...system,
 };

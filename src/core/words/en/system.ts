@@ -8,6 +8,9 @@ export const system = {
       body: 'A chore is due. Open the app to keep your reminders coming.',
     },
     blocked: 'Notifications are off, so reminders will not appear. Your tasks are saved.',
+    blockedInBrowser:
+      'Notifications are off, so reminders will not appear. Your tasks are saved. Allow notifications for this site under the icon in the address bar.',
+    late: 'Reminders may come late, even after a chore is due, until you allow “Alarms & reminders”.',
     browserHelp: 'Allow notifications for this site under the icon in the address bar.',
     failed: (cause: string): string => `Reminders could not be set (${cause}). Trying again.`,
   },
@@ -17,6 +20,9 @@ export const system = {
     whileOpen: 'In a browser, reminders appear only while this page is open.',
     exactAlarms: 'Exact alarms',
     exactAlarmsHelp: 'Without exact alarms, Android may deliver a reminder late.',
+    onTimeQuestion: 'Get reminders on time?',
+    onTimeHelp:
+      'Your reminder is saved, but Android may deliver it late. To have it on time, allow “Alarms & reminders” for this app.',
     permissions: { granted: 'Allowed', denied: 'Blocked', unasked: 'Not asked yet' },
     allow: 'Allow',
     openSettings: 'Open settings',
@@ -29,6 +35,7 @@ export const system = {
     adConsentForm: 'Change',
     adsHelp: 'Your names and lists never leave this device, whichever you choose.',
     noAds: 'No ads are shown here, whichever you choose.',
+    trackingRefused: 'Ads stay non-personalised until you allow tracking in the phone’s Settings.',
     adFormFailed: 'The consent form could not be opened. Check your connection and try again.',
   },
 };
