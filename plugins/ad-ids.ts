@@ -1,7 +1,7 @@
 export interface AdIds {
   apps: { androidAppId: string; iosAppId: string };
-  /** Absent outside production, where the app uses Google's test banner. */
-  banners?: { android: string; ios: string };
+  /** Absent outside a release, where the app uses Google's test banner. */
+  banner?: string;
 }
 
 /** Google's sample app ids. */
@@ -13,27 +13,24 @@ const TEST_APPS = {
 const APP_ID = /^ca-app-pub-(?!3940256099942544)\d{16}~\d{10}$/;
 const UNIT_ID = /^ca-app-pub-(?!3940256099942544)\d{16}\/\d{10}$/;
 
-/** Test ids, except in a production build, which takes real ones from the environment or stops. */
+/** Test ids, except in a release, which takes its own platform's from the environment or stops. */
 export function adIds(environment: Record<string, string | undefined>): AdIds {
-  if (environment.APP_VARIANT !== 'production') return { apps: TEST_APPS };
+  const platform = environment.RELEASE_FOR;
+  if (!platform) return { apps: TEST_APPS };
+  if (platform !== 'android' && platform !== 'ios') {
+    throw new Error(`RELEASE_FOR must be android or ios, not “${platform}”.`);
+  }
 
   const wrong: string[] = [];
-  const read = (name: string, shape: RegExp): string => {
+  const read = (kind: string, shape: RegExp): string => {
+    const name = `ADMOB_${platform.toUpperCase()}_${kind}_ID`;
     const value = environment[name]?.trim() ?? '';
     if (!shape.test(value)) wrong.push(name);
     return value;
   };
-  const ids = {
-    apps: {
-      androidAppId: read('ADMOB_ANDROID_APP_ID', APP_ID),
-      iosAppId: read('ADMOB_IOS_APP_ID', APP_ID),
-    },
-    banners: {
-      android: read('ADMOB_ANDROID_BANNER_ID', UNIT_ID),
-      ios: read('ADMOB_IOS_BANNER_ID', UNIT_ID),
-    },
-  };
-  if (wrong.length === 0) return ids;
+  const apps = { ...TEST_APPS, [`${platform}AppId`]: read('APP', APP_ID) };
+  const banner = read('BANNER', UNIT_ID);
+  if (wrong.length === 0) return { apps, banner };
   throw new Error(
     `A production build needs your own AdMob ids. Missing or malformed: ${wrong.join(', ')}. See docs/releasing.md.`,
   );

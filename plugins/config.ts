@@ -1,10 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
+import type { ConfigPlugin } from 'expo/config-plugins';
 import { version } from '../package.json';
 import { BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
 import { PALETTES } from '../src/core/palette';
 import { en as strings } from '../src/core/words/en/all';
 import { adIds } from './ad-ids';
+import { AD_NETWORKS } from './ad-networks';
 import { withAndroidFiles } from './edits';
+import { withExtensionFiles } from './with-extension-files';
+import { withHostAtLaunch } from './with-host-at-launch';
 import { withPrivacy } from './with-privacy';
 import { withWidgetClock } from './with-widget-clock';
 
@@ -33,6 +37,31 @@ const IOS_WIDGET = {
   contentMarginsDisabled: true,
 };
 
+const PRIVACY_MANIFEST = {
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      // A target's own defaults, and those that the app and its widget share.
+      NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
+    },
+  ],
+};
+
+const OURS: ConfigPlugin[] = [
+  withPrivacy,
+  withWidgetClock,
+  withHostAtLaunch,
+  (config) =>
+    withExtensionFiles(config, {
+      privacyManifest: PRIVACY_MANIFEST,
+      placeholder: strings.widget.openApp,
+    }),
+  (config) =>
+    withAndroidFiles(config, {
+      'assets/notification-icon.png': 'res/drawable-xxxhdpi/notification_icon.png',
+    }),
+];
+
 const base: ExpoConfig = {
   name: strings.appName,
   slug: 'chores-for-two',
@@ -46,15 +75,10 @@ const base: ExpoConfig = {
     deploymentTarget: '17.0',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    privacyManifests: {
-      NSPrivacyAccessedAPITypes: [
-        {
-          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-          // The app's own defaults, and those that it shares with its widget.
-          NSPrivacyAccessedAPITypeReasons: ['CA92.1', '1C8F.1'],
-        },
-      ],
-    },
+    // EAS numbers the app by itself, and Apple wants the same number on the extension.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
+    infoPlist: { NSPhotoLibraryAddUsageDescription: strings.prompts.savePicture },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     package: BUNDLE_ID,
@@ -73,7 +97,7 @@ const base: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single' },
-  extra: { bannerIds: ads.banners },
+  extra: { bannerId: ads.banner },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-localization',
@@ -95,19 +119,15 @@ const base: ExpoConfig = {
       },
     ],
     ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
-    ['react-native-google-mobile-ads', { ...ads.apps, delayAppMeasurementInit: true }],
     [
-      'expo-build-properties',
-      {
-        android: {
-          extraProguardRules: '-keep class com.google.android.gms.internal.consent_sdk.** { *; }',
-        },
-      },
+      'react-native-google-mobile-ads',
+      { ...ads.apps, delayAppMeasurementInit: true, skAdNetworkItems: AD_NETWORKS },
     ],
+    ['expo-tracking-transparency', { userTrackingPermission: strings.prompts.tracking }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 };
 
 // Ours are registered before the listed plugins, and so have the last word on each native file.
-export const config = withAndroidFiles(withWidgetClock(withPrivacy(base)), {
-  'assets/notification-icon.png': 'res/drawable-xxxhdpi/notification_icon.png',
-});
+export const config = OURS.reduce((changed, plugin) => plugin(changed), base);

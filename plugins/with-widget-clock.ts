@@ -20,6 +20,7 @@ const ACTIONS = [
 export const withWidgetClock: ConfigPlugin = (config) => {
   config = withAndroidFiles(config, {
     'plugins/native/WidgetClock.java': 'java/chores/WidgetClock.java',
+    'plugins/native/Restart.java': 'java/chores/Restart.java',
   });
   config = withMainApplication(config, (mod) => {
     const { contents } = mod.modResults;

@@ -6,8 +6,6 @@ import android.content.BroadcastReceiver;
 import android.content.Context;
 import android.content.Intent;
 import android.os.Build;
-import com.facebook.react.ReactApplication;
-import com.facebook.react.ReactHost;
 import com.reactnativeandroidwidget.RNWidgetJsCommunication;
 import java.util.Calendar;
 
@@ -16,11 +14,10 @@ public class WidgetClock extends BroadcastReceiver {
     @Override
     public void onReceive(Context context, Intent intent) {
         arm(context);
-        ReactHost host = ((ReactApplication) context.getApplicationContext()).getReactHost();
-        boolean isNewZone = Intent.ACTION_TIMEZONE_CHANGED.equals(intent.getAction());
-        // A running Hermes keeps its old zone. The new one redraws and replans as it starts.
-        if (isNewZone && host != null && host.getCurrentReactContext() != null) {
-            host.reload("The time zone changed");
+        // A runtime keeps the zone and the words that it started with.
+        String action = intent.getAction();
+        if (Intent.ACTION_TIMEZONE_CHANGED.equals(action) || Intent.ACTION_LOCALE_CHANGED.equals(action)) {
+            Restart.ifRunning(context.getApplicationContext());
         }
         RNWidgetJsCommunication.wake(context);
     }

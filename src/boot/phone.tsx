@@ -1,14 +1,27 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { onNotificationEvent } from '../platform/notification-events';
 import { openEngine, wake } from './engine';
+
+let hasBeenSeen = false;
+
+function watchAppState(onChange: () => void): () => void {
+  const watching = AppState.addEventListener('change', onChange);
+  return () => watching.remove();
+}
 
 /** Requires are inlined, so a widget tap or a notification action never loads a screen. */
 function App(): ReactNode {
   void preventAutoHideAsync();
-  return <ExpoRoot context={require.context('../app')} />;
+  // iOS may mount the app in the background, where the consent form and an ad would load unseen.
+  const isSeen = useSyncExternalStore(
+    watchAppState,
+    () => (hasBeenSeen ||= AppState.currentState === 'active'),
+  );
+  return isSeen && <ExpoRoot context={require.context('../app')} />;
 }
 
 /** What both phones do as their runtime starts, with or without a screen. */

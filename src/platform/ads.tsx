@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
-import { Platform } from 'react-native';
 import {
   AdsConsent,
   AdsConsentPrivacyOptionsRequirementStatus,
@@ -15,9 +14,9 @@ import type { AdProvider } from '../engine/device';
 /** Under GDPR: storing information on the device, a personal profile, and personalised ads. */
 const PERSONALISING_PURPOSES = [1, 3, 4];
 
-/** The app's config has real ids in a production build, and in no other. */
+/** The app's config has a real id in a production build, and in no other. */
 function bannerId(): string {
-  return Constants.expoConfig?.extra?.bannerIds?.[Platform.OS] ?? TestIds.BANNER;
+  return Constants.expoConfig?.extra?.bannerId ?? TestIds.BANNER;
 }
 
 /** iOS must allow tracking too. It prompts once, and only those who want personalised ads. */

@@ -10,7 +10,7 @@ import {
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import Parser from 'web-tree-sitter';
 import { expo } from '../../scripts/expo.mjs';
@@ -27,7 +27,8 @@ beforeAll(async () => {
     cpSync(entry, path.join(project, entry), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(project, 'node_modules'));
-  expo(['prebuild', '--no-install'], { cwd: project, stdio: 'pipe' });
+  const env = { EAS_BUILD_IOS_BUILD_NUMBER: '42' };
+  expo(['prebuild', '--no-install'], { cwd: project, stdio: 'pipe', env });
   ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(
     `${project}/android/app/src/main/AndroidManifest.xml`,
   ));
@@ -93,6 +94,7 @@ describe('the Android project', () => {
     );
     expect([...kept].map((name) => name.split('.').at(-1)).sort()).toEqual([
       'ACCESS_NETWORK_STATE',
+      'AD_ID',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
@@ -124,36 +126,89 @@ describe('the iOS project', () => {
     }
   });
 
-  test('keeps its data out of iCloud, and asks for no tracking or background mode', () => {
+  test('keeps its data out of iCloud, and asks for no background mode', () => {
     expect(read('ios/ChoresforTwo/AppDelegate.swift')).toMatch(
       /^ {4}keepOutOfBackups\(\)$[^]+isExcludedFromBackup = true/m,
     );
     const info = readPlist('ios/ChoresforTwo/Info.plist');
     expect(info.GADDelayAppMeasurementInit).toBe(true);
+    expect(Object.keys(info).filter((key) => /BackgroundModes|LiveActivities$/.test(key))).toEqual(
+      [],
+    );
+  });
+
+  test('has scenes, and starts JavaScript at launch without waiting for one', () => {
     expect(
-      Object.keys(info).filter((key) => /Tracking|BackgroundModes|LiveActivities$/.test(key)),
-    ).toEqual([]);
+      JSON.stringify(readPlist('ios/ChoresforTwo/Info.plist').UIApplicationSceneManifest),
+    ).toContain('EXExpoAppSceneDelegate');
+    const delegate = read('ios/ChoresforTwo/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+    expect(delegate).toMatch(
+      /reactNativeFactory = factory\s+#if !DEBUG\s+factory.rootViewFactory.initializeReactHost\(.+\s+#endif\s+return super/,
+    );
+  });
+
+  test('gives its reasons for tracking and for saving a picture, and names the ad networks', () => {
+    const info = readPlist('ios/ChoresforTwo/Info.plist');
+    expect(info.NSUserTrackingUsageDescription).toContain('ads');
+    expect(info.NSPhotoLibraryAddUsageDescription).toContain('recap');
+    const networks = info.SKAdNetworkItems.map((item) => item.SKAdNetworkIdentifier);
+    expect(networks).toContain('cstr6suwn9.skadnetwork');
+    expect(networks.filter((id) => !/^[a-z\d]{10}\.skadnetwork$/.test(id))).toEqual([]);
+  });
+
+  test.each(['ChoresforTwo', 'ExpoWidgetsTarget'])(
+    '%s has the build number, and ships a privacy manifest of its own',
+    (name) => {
+      expect(readPlist(`ios/${name}/Info.plist`).CFBundleVersion).toBe('42');
+      expect(read(`ios/${name}/PrivacyInfo.xcprivacy`)).toContain('1C8F.1');
+
+      const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+      const [uuid] = IOSConfig.Target.findNativeTargetByName(xcode, name);
+      const shipped = xcode.pbxResourcesBuildPhaseObj(uuid).files.map(({ value }) => {
+        const { fileRef } = xcode.pbxBuildFileSection()[value];
+        return { fileRef, file: xcode.pbxFileReferenceSection()[fileRef]?.path ?? '' };
+      });
+      const manifests = shipped.filter(({ file }) => file.includes('.xcprivacy'));
+      expect(manifests).toHaveLength(1);
+      const group = xcode.pbxGroupByName(name);
+      expect(group.children.map(({ value }) => value)).toContain(manifests[0].fileRef);
+      expect(path.join(group.path ?? '', manifests[0].file.replaceAll('"', ''))).toBe(
+        `${name}/PrivacyInfo.xcprivacy`,
+      );
+    },
+  );
+
+  test('has words for a widget that is placed before the app has run', () => {
+    expect(readPlist('ios/ExpoWidgetsTarget/Info.plist').ExpoWidgetsPlaceholder).toContain(
+      'Open the app',
+    );
+    expect(read('node_modules/expo-widgets/ios/Widgets/EntryView.swift')).toMatch(
+      /"ExpoWidgetsPlaceholder"[^}]+\.containerBackground/,
+    );
   });
 });
 
-test('our Swift and Java, and every such file that we patch, parse', async () => {
+test('our native code, and every such file that we patch, parse', async () => {
   await Parser.init();
   const patched = readdirSync('patches').flatMap((patch) =>
-    [...readFileSync(`patches/${patch}`, 'utf8').matchAll(/^\+\+\+ b\/(.+\.(?:swift|java))/gm)].map(
-      ([, file]) => file,
-    ),
+    [
+      ...readFileSync(`patches/${patch}`, 'utf8').matchAll(/^\+\+\+ b\/(.+\.(?:swift|java|kt))/gm),
+    ].map(([, file]) => file),
   );
   const files = [
     ...patched,
     'android/app/src/main/java/chores/WidgetClock.java',
+    'android/app/src/main/java/chores/Restart.java',
     'ios/ChoresforTwo/AppDelegate.swift',
   ];
-  expect(files).toHaveLength(9);
+  expect(files).toHaveLength(14);
   const parser = new Parser();
   for (const file of files) {
     parser.setLanguage(
       await Parser.Language.load(
-        `node_modules/tree-sitter-wasms/out/tree-sitter-${file.split('.').at(-1)}.wasm`,
+        `node_modules/tree-sitter-wasms/out/tree-sitter-${path.extname(file).slice(1).replace('kt', 'kotlin')}.wasm`,
       ),
     );
     expect(
