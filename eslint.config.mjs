@@ -37,10 +37,24 @@ const banned = (message, names) =>
 const NOT_IN_HERMES = banned('Hermes lacks this, though Node has it.', [
   'toSorted',
   'Object.groupBy',
-  'Intl.Segmenter',
-  'Intl.RelativeTimeFormat',
-  'Intl.Locale',
+  'Map.groupBy',
+  ...['Segmenter', 'PluralRules', 'ListFormat', 'RelativeTimeFormat', 'Locale'].map(
+    (name) => `Intl.${name}`,
+  ),
 ]);
+
+/** An iterator's helpers share their names with an array's methods, so it takes types to tell. */
+const noIteratorHelpers = {
+  create: (context) => ({
+    'MemberExpression[computed=false]'({ property }) {
+      const symbol = context.sourceCode.parserServices.getSymbolAtLocation(property);
+      const isHelper = symbol?.declarations?.some(
+        ({ parent }) => parent.name?.text === 'IteratorObject',
+      );
+      if (isHelper) context.report({ node: property, message: 'Hermes lacks iterator helpers.' });
+    },
+  }),
+};
 
 export default defineConfig(
   { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', '**/*.generated.js'] },
@@ -87,12 +101,17 @@ export default defineConfig(
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.ts', '**/*.web.*'],
+    plugins: { hermes: { rules: { 'no-iterator-helpers': noIteratorHelpers } } },
     rules: {
+      'hermes/no-iterator-helpers': 'error',
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
-      'no-restricted-globals': ['error', 'Temporal'],
+      'no-restricted-globals': ['error', 'Temporal', 'Iterator'],
       'no-restricted-syntax': [
         'error',
-        { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the v flag.' },
+        {
+          selector: 'Literal[regex.flags=/v/], [callee.name="RegExp"][arguments.1.value=/v/]',
+          message: 'Hermes lacks the v flag.',
+        },
       ],
     },
   },

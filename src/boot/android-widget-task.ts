@@ -1,9 +1,9 @@
 import type { WidgetTaskHandlerProps } from 'react-native-android-widget';
+import { isDoubleTap, newTap, type TapTarget, type Touch } from '../core/widget/taps';
+import { messageView } from '../core/widget/view';
 import { wordsFor } from '../core/words/catalogue';
 import { readLocale } from '../platform/locale';
-import { isDoubleTap, newTap, type TapTarget, type Touch } from '../core/widget/taps';
-import { messageView, widgetView, type WidgetView } from '../core/widget/view';
-import { draw, sizeOf } from '../platform/widget.android';
+import { draw, listOf, redrawAll, setContent, type Content } from '../platform/widget.android';
 import { TICK_ACTION } from '../widget/android/android-widget';
 import { openEngine } from './engine';
 
@@ -12,17 +12,21 @@ type Click = TapTarget & { tappedAt: number };
 
 const lastTouches = new Map<number, Touch>();
 
+function message(key: 'cannotRead' | 'notSaved'): Content {
+  return (size) => messageView(wordsFor(readLocale()).widget[key], size);
+}
+
 /** Runs headless, for a tap, a new size, or a wake from WidgetClock.java, which names no widget. */
 export async function androidWidgetTask(task: WidgetTaskHandlerProps): Promise<void> {
   const { widgetAction, widgetInfo, clickAction, clickActionData } = task;
   if (widgetAction === 'WIDGET_DELETED') return;
-  const size = sizeOf(widgetInfo);
-  const show = (view: () => WidgetView): void => {
-    if (widgetInfo.widgetId) task.renderWidget(draw(widgetInfo, view()));
+  const show = (content: Content): void => {
+    setContent(content);
+    if (widgetInfo.widgetId) task.renderWidget(draw(widgetInfo));
   };
 
   const engine = await openEngine().catch(() => null);
-  if (!engine) return show(() => messageView(wordsFor(readLocale()).widget.cannotRead, size));
+  if (!engine) return show(message('cannotRead'));
 
   if (clickAction === TICK_ACTION) {
     const { taskId, done, row, tappedAt: at } = clickActionData as unknown as Click;
@@ -32,8 +36,9 @@ export async function androidWidgetTask(task: WidgetTaskHandlerProps): Promise<v
     }
   }
   const settled = engine.refresh();
-  show(() => widgetView(engine.snapshotOf(engine.state), [], Date.now(), size));
+  show(listOf(engine.snapshotOf(engine.state)));
   await settled;
-  if (engine.state.saveFailure !== null)
-    show(() => messageView(wordsFor(readLocale()).widget.notSaved, size));
+  if (engine.state.saveFailure !== null) show(message('notSaved'));
+  // The same snapshot is not published twice, though it looks different on a new day.
+  await redrawAll();
 }

@@ -6,6 +6,7 @@ import {
 } from 'react-native-android-widget';
 import { WIDGET_NAME } from '../core/identity';
 import type { WidgetSize } from '../core/widget/layout';
+import type { Snapshot } from '../core/widget/snapshot';
 import { widgetView, type WidgetView } from '../core/widget/view';
 import { androidWidget } from '../widget/android/android-widget';
 import type { WidgetHost } from './widget-host';
@@ -13,30 +14,48 @@ import type { WidgetHost } from './widget-host';
 /** Launchers can report a little more room than they give. */
 const SLACK = 6;
 
+/** What a widget of any size shows. */
+export type Content = (size: WidgetSize) => WidgetView;
+
+export const listOf =
+  (snapshot: Snapshot | null): Content =>
+  (size) =>
+    widgetView(snapshot, [], Date.now(), size);
+
+/** Every drawing is of this, so one that had to wait cannot bring back an older state. */
+let latest = listOf(null);
+
 /** Drawing makes two bitmaps, so a view that is already up is not drawn again. */
 const drawn = new Map<number, string>();
 
-export function sizeOf({ width, height }: WidgetInfo): WidgetSize {
-  return { width, height: height - SLACK, fontScale: PixelRatio.getFontScale() };
+function viewFor({ width, height }: WidgetInfo): { view: WidgetView; key: string } {
+  const size = { width, height: height - SLACK, fontScale: PixelRatio.getFontScale() };
+  const view = latest(size);
+  return { view, key: JSON.stringify([view, size]) };
 }
 
-function drawingOf(info: WidgetInfo, view: WidgetView): string {
-  return JSON.stringify([view, sizeOf(info)]);
+export function setContent(content: Content): void {
+  latest = content;
 }
 
-export function draw(info: WidgetInfo, view: WidgetView): ReturnType<typeof androidWidget> {
-  drawn.set(info.widgetId, drawingOf(info, view));
+export function draw(info: WidgetInfo): ReturnType<typeof androidWidget> {
+  const { view, key } = viewFor(info);
+  drawn.set(info.widgetId, key);
   return androidWidget(view);
+}
+
+export async function redrawAll(): Promise<void> {
+  for (const info of await getWidgetInfo(WIDGET_NAME)) {
+    if (drawn.get(info.widgetId) === viewFor(info).key) continue;
+    await requestWidgetUpdateById({ ...info, renderWidget: draw });
+  }
 }
 
 export const widget: WidgetHost = {
   // A tap runs the engine itself here, so nothing is ever queued.
   readQueue: async () => null,
-  async publish(snapshot) {
-    for (const info of await getWidgetInfo(WIDGET_NAME)) {
-      const view = widgetView(snapshot, [], Date.now(), sizeOf(info));
-      if (drawn.get(info.widgetId) === drawingOf(info, view)) continue;
-      await requestWidgetUpdateById({ ...info, renderWidget: () => draw(info, view) });
-    }
+  publish(snapshot) {
+    setContent(listOf(snapshot));
+    return redrawAll();
   },
 };

@@ -14,8 +14,10 @@ export function newPhone(os, time) {
   return phone;
 }
 
+/** Past onboarding, with notifications and exact alarms allowed. */
 export async function onboarded(os, time, ...names) {
   const phone = newPhone(os, time);
+  phone.notifications.allow();
   await phone.onboard(...names);
   return phone;
 }
@@ -31,5 +33,20 @@ export async function launch(phone, text) {
 
 export const sees = (screen, text) =>
   expect.poll(screen.texts).toContainEqual(expect.stringContaining(text));
+
+export async function tap(screen, name) {
+  await expect.poll(() => screen.control(name)).toBeDefined();
+  screen.tap(name);
+}
+
+export const KEYBOARD = { screenX: 0, screenY: 500, width: 390, height: 344 };
+
+/** Only iOS says that the keyboard is about to move. */
+export function moveKeyboard({ os, runtime }, way) {
+  for (const when of os === 'ios' ? ['Will', 'Did'] : ['Did']) {
+    runtime.emit(`keyboard${when}${way}`, { endCoordinates: KEYBOARD });
+  }
+}
+
 export const storedEvents = (phone) => readTable(phone.databaseFile, 'events');
 export const callsTo = (phone, name) => phone.calls.filter(([called]) => called === name);

@@ -4,12 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { readTable } from '../support/database-file';
 import { at } from '../support/home';
-import { BOTH, callsTo, launch, newPhone, onboarded, sees, storedEvents } from './phone-test';
-
-async function tap(screen, name) {
-  await expect.poll(() => screen.control(name)).toBeDefined();
-  screen.tap(name);
-}
+import { BOTH, callsTo, launch, newPhone, onboarded, sees, storedEvents, tap } from './phone-test';
 
 async function enter(screen, name, text) {
   screen.type(name, text);
@@ -104,6 +99,7 @@ describe.each(BOTH)('the screens on %s', (os) => {
     phone.kill();
     await phone.pressNotification(`${id}@2027-01-06`);
     phone.runtime.showScreens();
+    phone.runtime.become('active');
     await sees(phone.runtime.screen, 'Edit task');
     expect(phone.runtime.screen.control('Title').props.text).toBe('Call');
   });

@@ -1,6 +1,6 @@
 import type { Snapshot } from './snapshot';
 
-/** iOS draws every entry of a timeline ahead, and again after each press, so there are few. */
+/** A timeline has six entries: now, these and midnight. So it always lasts a day. */
 const MOST_DUE_TIMES = 4;
 
 /** The minutes of the day at which a widget may look different: midnight, and as tasks fall due. */

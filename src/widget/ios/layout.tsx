@@ -2,12 +2,11 @@ import { Button } from '@expo/ui/swift-ui';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 import { widgetColors } from '../../core/widget/colors';
-import { parseSnapshot } from '../../core/widget/snapshot';
 import { parseQueue } from '../../core/widget/taps';
 import { widgetView } from '../../core/widget/view';
 import { IosWidget } from './ios-widget';
 import { press } from './press';
-import type { WidgetProps } from './props';
+import { snapshotIn, type WidgetProps } from './props';
 
 /** For the placeholder, which has no props. */
 const SMALLEST = { width: 141, height: 141 };
@@ -26,12 +25,7 @@ export default function layout(props: WidgetProps, environment: Environment): Re
   if (pressed) return <Button target={pressed} onPress={() => press(props, JSON.parse(pressed))} />;
 
   const size = { ...(props.size ?? SMALLEST), fontScale };
-  const view = widgetView(
-    parseSnapshot(props.snapshot),
-    parseQueue(props.queue),
-    date.getTime(),
-    size,
-  );
+  const view = widgetView(snapshotIn(props), parseQueue(props.queue), date.getTime(), size);
   // On a tinted home screen every opaque colour becomes the tint, and would swallow the text on it.
   const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
   const colors = widgetColors(colorScheme, view.opacity);

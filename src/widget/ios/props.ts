@@ -1,3 +1,5 @@
+import { parseSnapshot, type Snapshot } from '../../core/widget/snapshot';
+
 /** What the extension keeps in UserDefaults. A null would throw there, so objects go as JSON. */
 export interface WidgetProps {
   /** Written by the app. */
@@ -14,4 +16,12 @@ export interface WidgetProps {
 export interface PressResult extends WidgetProps {
   /** Read by the patched intent, which removes these notifications. */
   endedReminders?: string[];
+}
+
+let parsed: { json?: string; snapshot: Snapshot | null } = { snapshot: null };
+
+/** Each entry of a timeline is drawn from the same text, and the extension has only 30 MB. */
+export function snapshotIn({ snapshot: json }: WidgetProps): Snapshot | null {
+  if (json !== parsed.json) parsed = { json, snapshot: parseSnapshot(json) };
+  return parsed.snapshot;
 }

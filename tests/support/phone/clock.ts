@@ -1,15 +1,15 @@
 import vm from 'node:vm';
 
-const SET_CLOCK = new vm.Script(`
+export const SET_CLOCK = `
   globalThis.Date = class extends Date {
     constructor(...given) { super(...(given.length ? given : [phoneClock()])); }
     static now() { return phoneClock(); }
-  };`);
+  };`;
 
 /** A JavaScript context whose Date reads the phone's clock. */
 export function contextOn(phone) {
   const context = vm.createContext(vm.constants.DONT_CONTEXTIFY);
   context.phoneClock = () => phone.now;
-  SET_CLOCK.runInContext(context);
+  vm.runInContext(SET_CLOCK, context);
   return context;
 }

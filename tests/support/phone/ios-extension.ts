@@ -20,11 +20,27 @@ function storable(props) {
   return copy(props);
 }
 
+/** `redraws(of:)` in the patch: the times of a timeline's entries. */
+function entryTimes(now, minutes = []) {
+  const times = [0, 1, 2, 3, 4, 5].flatMap((offset) =>
+    [0, ...minutes.filter((minute) => minute > 0)].map((minute) => {
+      const day = new Date(now);
+      day.setDate(day.getDate() + offset);
+      return day.setHours(0, minute, 0, 0);
+    }),
+  );
+  return [now, ...times.filter((time) => time > now)].slice(0, 6);
+}
+
 /** The widget extension: expo-widgets' own JavaScript runtime, and what the patched Swift does. */
 export class IosExtension {
   layout = '';
   timeline = [];
   pressed = {};
+  /** When each entry that WidgetKit holds comes on show. */
+  entries = [];
+  /** How often the app has asked for a reload, of which iOS grants only some dozens a day. */
+  reloadsAsked = 0;
 
   constructor(phone) {
     this.phone = phone;
@@ -33,7 +49,11 @@ export class IosExtension {
   /** The app's side of the App Group. */
   module() {
     const setLayout = (layout) => (this.layout = layout);
-    const updateTimeline = (entries) => (this.timeline = storable(entries));
+    const updateTimeline = (entries) => {
+      this.timeline = storable(entries);
+      this.reloadsAsked++;
+      this.reload();
+    };
     const getTimeline = async () =>
       this.timeline.map((entry) => ({ ...entry, props: this.props() }));
     return {
@@ -46,21 +66,37 @@ export class IosExtension {
 
   props = () => ({ ...this.timeline[0]?.props, ...this.pressed });
 
+  reload(time = this.phone.now) {
+    this.entries = entryTimes(time, this.props().redrawMinutes);
+  }
+
+  /** The entry on show. WidgetKit asks for more at the last one, and when the clock is set back. */
+  entryTime() {
+    const { now } = this.phone;
+    if (!(this.entries[0] <= now)) this.reload();
+    while (this.entries.at(-1) <= now) this.reload(this.entries.at(-1));
+    return this.entries.findLast((time) => time <= now);
+  }
+
   restart() {
     this.context = contextOn(this.phone);
     (script ??= new vm.Script(extensionBundle())).runInContext(this.context);
     this.context.__expoWidgetLayout = vm.runInContext(`(${this.layout})`, this.context);
   }
 
-  call(name, environment) {
+  evaluate(name, props, environment) {
     if (!this.context) this.restart();
+    return copy(this.context[name](props, environment));
+  }
+
+  call(name, environment) {
     const given = {
       widgetFamily: 'systemLarge',
       colorScheme: 'light',
-      timestamp: this.phone.now,
+      timestamp: this.entryTime(),
       ...environment,
     };
-    return copy(this.context[name]({ ...this.props(), size: SIZES[given.widgetFamily] }, given));
+    return this.evaluate(name, { ...this.props(), size: SIZES[given.widgetFamily] }, given);
   }
 
   render = (environment) => this.call('__expoWidgetRender', environment);
@@ -73,5 +109,6 @@ export class IosExtension {
     });
     this.pressed = storable({ ...this.pressed, ...result });
     this.phone.notifications.remove(result.endedReminders ?? []);
+    this.reload();
   }
 }

@@ -1,11 +1,49 @@
 import { randomUUID } from 'node:crypto';
 import { renameSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { sqliteModule } from './sqlite';
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const constants = (values) => ({ getConstants: () => values });
+
+/** The widget library's calls share one thread, so a question waits for the drawings before it. */
+function androidWidgetModule(phone) {
+  return {
+    async getWidgetInfo(widgetName) {
+      await phone.drawing;
+      return phone.androidWidgets.map((size) => ({ ...size, widgetName }));
+    },
+    drawWidgetById(trees, _name, id) {
+      const show = () => {
+        phone.drawn.set(id, trees);
+        phone.onDraw?.();
+      };
+      if (!phone.drawMs) return show();
+      phone.drawing = phone.drawing.then(() => sleep(phone.drawMs)).then(show);
+    },
+  };
+}
+
+/** Apple's prompt appears once, and only over an app that is active. */
+function trackingModule(phone, runtime) {
+  const { tracking } = phone;
+  const getPermissionsAsync = async () => ({
+    status: tracking.status,
+    granted: tracking.status === 'granted',
+  });
+  return {
+    getPermissionsAsync,
+    requestPermissionsAsync() {
+      if (tracking.status === 'undetermined' && runtime.appState === 'active') {
+        phone.calls.push(['trackingPrompt']);
+        tracking.status = tracking.answer;
+      }
+      return getPermissionsAsync();
+    },
+  };
+}
 
 /** React Native's native modules, and those of the libraries built on it. */
 export function turboModules(phone, runtime) {
@@ -25,7 +63,10 @@ export function turboModules(phone, runtime) {
     }),
     DeviceInfo: constants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
     SourceCode: constants({ scriptURL: 'file:///index.bundle' }),
-    AppState: constants({ initialAppState: runtime.isHeadless ? 'background' : 'active' }),
+    AppState: {
+      ...constants({ initialAppState: runtime.appState }),
+      getCurrentAppState: (answer) => queueMicrotask(() => answer({ app_state: runtime.appState })),
+    },
     Appearance: { getColorScheme: () => 'light' },
     AccessibilityInfo: { isReduceMotionEnabled: (answer) => answer(phone.reducesMotion) },
     AccessibilityManager: { getCurrentReduceMotionState: (answer) => answer(phone.reducesMotion) },
@@ -63,17 +104,10 @@ export function turboModules(phone, runtime) {
     RNCDatePicker: { open: async () => ({ action: 'dateSetAction', timestamp: phone.picked }) },
     RNCTimePicker: { open: async () => ({ action: 'timeSetAction', timestamp: phone.picked }) },
     NotifeeApiModule: phone.notifications.module(),
-    AndroidWidget: {
-      getWidgetInfo: async (widgetName) =>
-        phone.androidWidgets.map((size) => ({ ...size, widgetName })),
-      drawWidgetById(trees, _name, id) {
-        phone.drawn.set(id, trees);
-        phone.onDraw?.();
-      },
-    },
+    AndroidWidget: androidWidgetModule(phone),
     RNGoogleMobileAdsModule: { ...constants({}), initialize: note('startAds', []) },
     RNGoogleMobileAdsConsentModule: {
-      requestInfoUpdate: () => consent.update(),
+      requestInfoUpdate: () => note('askConsent')().then(consent.update),
       loadAndShowConsentFormIfRequired: consentInfo,
       showPrivacyOptionsForm: note('privacyForm'),
       getConsentInfo: consentInfo,
@@ -102,11 +136,12 @@ export function expoModules(phone, runtime) {
     }),
     ExpoCrypto: { randomUUID },
     ExpoLocalization: {
-      getLocales: () => [{ languageTag: 'en-US' }],
+      getLocales: () => [{ languageTag: phone.language }],
       getCalendars: () => [
-        { timeZone: process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 },
+        { timeZone: phone.zone ?? process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 },
       ],
     },
+    ExpoTrackingTransparency: trackingModule(phone, runtime),
     ExpoWidgets: phone.extension.module(),
     ExponentConstants: {
       manifest: phone.os === 'ios' ? manifest : JSON.stringify(manifest),

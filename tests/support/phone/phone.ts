@@ -14,10 +14,17 @@ const BACKGROUND_EVENT = 'app.notifee.notification-event-background';
 /** A phone as far as the app can tell: a clock, a disk, a home screen and a notification shade. */
 export class Phone {
   folder = mkdtempSync(path.join(tmpdir(), 'chores-phone-'));
-  notifications = new NotificationCenter();
   extension = new IosExtension(this);
   androidWidgets = [{ widgetId: 1, width: 330, height: 330 }];
   drawn = new Map();
+  /** How long Android takes to draw a widget, and the drawings under way. */
+  drawMs = 0;
+  drawing = Promise.resolve();
+  tracking = { status: 'undetermined', answer: 'denied' };
+  language = 'en-US';
+  /** Set by a journey. Until then the phone is in the zone of the test's process. */
+  zone = undefined;
+  homeZone = process.env.TZ;
   consent = { info: { canRequestAds: false }, purposes: null, update: async () => {} };
   hour24 = true;
   reducesMotion = false;
@@ -27,6 +34,7 @@ export class Phone {
 
   constructor(os, time = '2027-01-06 09:00') {
     this.os = os;
+    this.notifications = new NotificationCenter(os);
     this.now = at(time);
   }
 
@@ -44,8 +52,28 @@ export class Phone {
     this.runtime = undefined;
   }
 
+  /** A new runtime in the same process, where expo-sqlite leaves open whatever was open. */
+  replaceRuntime() {
+    const { appState, databases } = this.runtime;
+    if (databases.some(({ open }) => open)) this.errors.push('A restart left the database open');
+    this.calls.push(['reload']);
+    this.kill();
+    this.process(appState !== 'active');
+  }
+
+  /** Changes `zone` or `language`. On Android, WidgetClock.java and Restart.java hear of it. */
+  async change(settings) {
+    Object.assign(this, settings);
+    if (this.os === 'android' && this.runtime) {
+      await this.runtime.headlessTask('CloseForRestart', {});
+      this.replaceRuntime();
+    }
+    await this.wake();
+  }
+
   dispose() {
     this.kill();
+    if (this.zone) process.env.TZ = this.homeZone;
     rmSync(this.folder, { recursive: true });
   }
 
@@ -53,7 +81,7 @@ export class Phone {
   async open() {
     const runtime = this.process(false);
     const engine = await runtime.engine();
-    runtime.emit('appStateDidChange', { app_state: 'active' });
+    runtime.become('active');
     await nextTurn();
     await engine.settled();
     return engine;

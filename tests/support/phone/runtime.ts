@@ -32,7 +32,10 @@ export class Runtime {
   callable = {};
 
   constructor(phone, { isHeadless }) {
-    Object.assign(this, { phone, isHeadless });
+    this.phone = phone;
+    this.appState = isHeadless ? 'background' : 'active';
+    // Hermes keeps the zone that it started in.
+    if (phone.zone) process.env.TZ = phone.zone;
     const context = (this.context = contextOn(phone));
     const timer =
       (start) =>
@@ -64,7 +67,7 @@ export class Runtime {
         SharedObject: class {},
         SharedRef: class {},
         getViewConfig: () => ({ validAttributes: {}, directEventTypes: {} }),
-        reloadAppAsync: async () => void phone.calls.push(['reload']),
+        reloadAppAsync: async () => void setImmediate(() => this.isDead || phone.replaceRuntime()),
       },
     });
     this.watchModules();
@@ -93,6 +96,11 @@ export class Runtime {
   }
 
   emit = (...event) => this.callable.RCTDeviceEventEmitter().emit(...event);
+
+  become(appState) {
+    this.appState = appState;
+    this.emit('appStateDidChange', { app_state: appState });
+  }
 
   /** Resolves when the task has finished, or the process has died. */
   headlessTask(name, data) {

@@ -38,15 +38,20 @@ export class Screen {
     };
   }
 
-  /** Gives each new view that waits for a size the whole window. */
+  /** Gives each new view that waits for a size the whole window, or the whole of its safe area. */
   layOut() {
     const frame = { x: 0, y: 0, width: 390, height: 844 };
     const insets = { top: 47, bottom: 34, left: 0, right: 0 };
+    const safe = { ...frame, y: insets.top, height: frame.height - insets.top - insets.bottom };
+    const inSafeArea = new Set(
+      this.ofType(/^RNCSafeAreaView$/).flatMap(({ children }) => children),
+    );
     for (const node of this.all().filter(({ tag }) => !this.laidOut.has(tag))) {
       this.laidOut.add(node.tag);
       if (node.type === 'RNCSafeAreaProvider')
         this.send(node, 'topInsetsChange', { frame, insets });
-      else if (node.props.onLayout) this.send(node, 'topLayout', { layout: frame });
+      else if (node.props.onLayout)
+        this.send(node, 'topLayout', { layout: inSafeArea.has(node) ? safe : frame });
     }
   }
 
