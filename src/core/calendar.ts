@@ -44,6 +44,6 @@ export function plusDays(day: Day, count: number): Day {
   return dayOf(addDays(dateOf(day), count));
 }
 
-export function laterOf(a: Day, b: Day): Day {
-  return a > b ? a : b;
+export function latestOf(first: Day, ...others: Day[]): Day {
+  return others.reduce((latest, day) => (day > latest ? day : latest), first);
 }

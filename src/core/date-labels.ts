@@ -8,6 +8,7 @@ const DATE_STYLES = {
   dayAndMonth: { day: 'numeric', month: 'short' },
   month: { month: 'short' },
   weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -20,7 +21,8 @@ export function formatDay(day: Day, style: DateStyle, tag: string): string {
   const key = `${tag} ${style}`;
   // In UTC, because a kept formatter would hold on to the zone that the phone has since left.
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
   formatters.set(key, formatter);
   return formatter.format(new Date(`${day}T12:00:00Z`));
 }

@@ -27,12 +27,13 @@ export class WritableHousehold implements Household {
     nameA: '',
     nameB: '',
     activeListId: '',
-    sortMode: 'added',
+    sortMode: 'due',
     hideCompleted: false,
     widgetTextSize: 'M',
     widgetOpacity: 100,
     adConsent: 'unknown',
     widgetHintDismissed: false,
+    comingUpFolded: false,
     onboarded: false,
   };
   readonly lists = new Map<string, ChoreList>();
@@ -40,6 +41,12 @@ export class WritableHousehold implements Household {
   readonly events = new Map<string, CompletionEvent>();
   appliedTaps: readonly string[] = [];
   lastSeq = 0;
+
+  static copyOf(household: Household): WritableHousehold {
+    const { lists, tasks, events } = household;
+    const maps = { lists: new Map(lists), tasks: new Map(tasks), events: new Map(events) };
+    return Object.assign(new WritableHousehold(), household, maps);
+  }
 
   apply(write: Write): void {
     if (write.table === 'settings') this.settings = write.row;
@@ -63,4 +70,9 @@ export function listsOldestFirst(household: Household): ChoreList[] {
 
 export function tasksOf(household: Household, listId: string): Task[] {
   return [...household.tasks.values()].filter((task) => task.listId === listId);
+}
+
+/** Those of the tasks that still exist, each once. */
+export function tasksNamed(household: Household, taskIds: readonly string[]): Task[] {
+  return [...new Set(taskIds)].flatMap((id) => household.tasks.get(id) ?? []);
 }

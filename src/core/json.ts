@@ -16,3 +16,7 @@ export function parseJson<Schema extends v.GenericSchema>(
 export function compactJson(value: unknown): string {
   return JSON.stringify(value, (_key, field: unknown) => field ?? undefined);
 }
+
+export function isSameJson(a: unknown, b: unknown): boolean {
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
+}

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { DAILY, everyDays, Home, monthly, weekly } from '../../tests/support/home';
 import { dayNumber, isOnSchedule } from '../../tests/support/plain-calendar';
 import { plusDays } from './calendar';
-import { occurrenceFrom } from './schedule';
+import { fittingDay } from './schedule';
 
 const SETTINGS = { seed: 2027, numRuns: 300 };
 
@@ -13,7 +13,7 @@ const anyRepeat = fc.oneof(
   fc.constant(DAILY),
   between(2, 40).map(everyDays),
   fc
-    .tuple(fc.uniqueArray(between(0, 6), { minLength: 1 }), between(1, 6))
+    .tuple(fc.uniqueArray(between(0, 6), { minLength: 1 }), between(1, 6), between(0, 6))
     .map((rule) => weekly(...rule)),
   fc.tuple(between(1, 31), between(1, 12)).map((rule) => monthly(...rule)),
 );
@@ -38,7 +38,7 @@ test('the next occurrence is the first day that a plain day-by-day search finds'
     const [home, id] = homeWith(repeat, start);
     const beat = home.task(id).dueDate;
     let day = plusDays(beat, gap);
-    const found = occurrenceFrom(repeat, beat, day);
+    const found = fittingDay(repeat, beat, day);
     while (!isOnSchedule(repeat, beat, day)) day = plusDays(day, 1);
     expect(found).toBe(day);
   });
@@ -49,9 +49,10 @@ test('the state on a day does not depend on how often the app ran before it', ()
   const property = fc.property(anyRepeat, anyDay, gaps, (repeat, start, tickGaps) => {
     const [[seldom, id], [often]] = [homeWith(repeat, start), homeWith(repeat, start)];
     for (const gap of tickGaps) {
-      // Any edit stores the task as it stands on the day, which is the most that a run can do.
       for (let day = 0; day < gap; day++)
-        often.goTo(`${plusDays(often.today, 1)} 12:00`).edit(id, {});
+        often
+          .goTo(`${plusDays(often.today, 1)} 12:00`)
+          .save(id, { title: 'Chore', whose: often.task(id).repeat.whose });
       seldom.goTo(often.now);
       expect(seldom.task(id)).toEqual(often.task(id));
       [seldom, often].forEach((home) => home.tick(id));
@@ -81,7 +82,7 @@ test('weekly and monthly repeats keep their rhythm however late they are ticked'
     const beat = home.task(id).dueDate;
     for (const gap of tickGaps) {
       home.goTo(`${plusDays(home.today, gap)} 12:00`).tick(id);
-      const { backOn } = home.task(id).tick;
+      const backOn = home.task(id).dueDate;
       expect(isOnSchedule(repeat, beat, backOn)).toBe(true);
       expect(dayNumber(backOn)).toBeGreaterThan(dayNumber(home.today));
     }

@@ -1,19 +1,23 @@
-import { weekdayName, weekdaysInOrder } from './date-labels';
+import { formatDay } from './date-labels';
 import type { Locale, Repeat } from './model';
+import { weekdayNames } from './rule-label';
+import { isYearly } from './schedule';
 import { wordsFor } from './words/catalogue';
 
-/** The rule in plain words: "Every 2 weeks on Monday and Thursday". */
-export function describeRepeat(repeat: Repeat, locale: Locale): string {
-  switch (repeat.kind) {
+/** The rule as a sentence: "Every 2 weeks on Monday and Thursday." */
+export function describeRepeat(
+  { rule, slot }: Pick<Repeat, 'rule' | 'slot'>,
+  locale: Locale,
+): string {
+  const words = wordsFor(locale).rule;
+  switch (rule.kind) {
     case 'daily':
-      return wordsFor(locale).rule.daily(repeat.every);
-    case 'weekly': {
-      const days = weekdaysInOrder(locale)
-        .filter((weekday) => repeat.weekdays.includes(weekday))
-        .map((weekday) => weekdayName(weekday, 'weekday', locale));
-      return wordsFor(locale).rule.weekly(repeat.every, days);
-    }
+      return words.daily(rule.every);
+    case 'weekly':
+      return words.weekly(rule.every, weekdayNames(rule.weekdays, 'weekday', locale));
     case 'monthly':
-      return wordsFor(locale).rule.monthly(repeat.every, repeat.dayOfMonth);
+      return isYearly(rule)
+        ? words.yearly(formatDay(slot, 'dayAndMonth', locale.tag))
+        : words.monthly(rule.every, rule.dayOfMonth);
   }
 }

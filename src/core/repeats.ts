@@ -1,64 +1,89 @@
-import { laterOf, plusDays } from './calendar';
-import type { Chore, Day, Instant, Repeat } from './model';
-import { isEveryDay, occurrenceAfter } from './schedule';
+import { latestOf, plusDays } from './calendar';
+import type { Assignee, Chore, Day, Repeat } from './model';
+import { fittingDay, isEveryDay } from './schedule';
+
+export type Repeating<T extends Chore = Chore> = T & { repeat: Repeat; dueDate: Day };
+
+/** A repeat always has a date. */
+export function repeats<T extends Chore>(chore: T): chore is Repeating<T> {
+  return chore.repeat !== null;
+}
+
+export function canTakeTurns(whose: Assignee): boolean {
+  return whose === 'A' || whose === 'B';
+}
+
+/** Whose it is after one more tick, which is also whose it was before the last. */
+export function turnAfter({ whose, takeTurns }: Pick<Repeat, 'whose' | 'takeTurns'>): Assignee {
+  if (!takeTurns) return whose;
+  return whose === 'A' ? 'B' : 'A';
+}
+
+/** The repeat due on a day of its schedule, as the rota has it. */
+export function onSlot<T extends Chore>(chore: Repeating<T>, slot: Day, today: Day): Repeating<T> {
+  const repeat = { ...chore.repeat, slot, setOn: today };
+  return { ...chore, dueDate: slot, assignee: repeat.whose, repeat };
+}
+
+export function withoutTick<T extends Chore>(chore: T): T {
+  const { repeat, tick } = chore;
+  if (!repeat || !tick?.was) return { ...chore, tick: null };
+  const { dueDate, assignee, slot, setOn } = tick.was;
+  const series = { ...repeat, slot, setOn, whose: turnAfter(repeat) };
+  return { ...chore, dueDate, assignee, repeat: series, tick: null };
+}
+
+/** The chore less whatever was done to its dates under a clock that was ahead of `today`. */
+export function rewound<T extends Chore>(stored: T, today: Day): T {
+  if (!repeats(stored) || stored.repeat.setOn <= today) return stored;
+  const chore = stored.tick && stored.tick.day > today ? withoutTick(stored) : stored;
+  const { rule, slot, setOn } = chore.repeat;
+  const first = fittingDay(rule, slot, today);
+  if (setOn <= today || chore.dueDate <= first) return chore;
+  return onSlot({ ...chore, repeat: { ...chore.repeat, rest: null } }, first, today);
+}
 
 /**
  * The chore as it stands on a day. Nothing ever resets a repeat: every read and every command
  * goes through here, so the answer does not depend on when the app last ran.
  */
-export function asOf<T extends Chore>(chore: T, day: Day): T {
-  const backOn = chore.tick?.backOn;
-  if (backOn && backOn <= day) {
-    const partner = chore.assignee === 'A' ? 'B' : 'A';
-    const assignee = chore.takeTurns ? partner : chore.assignee;
-    return asOf({ ...chore, tick: null, dueDate: backOn, assignee }, day);
+export function asOf<T extends Chore>(stored: T, today: Day): T {
+  const chore = rewound(stored, today);
+  if (!repeats(chore) || chore.dueDate > today) return chore;
+  if (chore.dueDate < today && isEveryDay(chore.repeat.rule)) {
+    // The slot stays behind, so that yesterday can still be ticked. Its cover is over.
+    return { ...chore, dueDate: today, assignee: chore.repeat.whose, tick: null };
   }
-  const isBehind = !chore.tick && isEveryDay(chore.repeat) && (chore.dueDate ?? '') < day;
-  return isBehind ? { ...chore, dueDate: day } : chore;
+  return chore.tick ? { ...chore, tick: null } : chore;
 }
 
-/** The day on which a repeat comes back after a tick that counts for `day`. */
-export function dayBack(repeat: Repeat, dueDate: Day, day: Day): Day {
-  if (repeat.kind === 'daily' && repeat.every > 1) return plusDays(day, repeat.every);
-  // Never before its own date, which a skip or a late start may have put further off.
-  return laterOf(dueDate, occurrenceAfter(repeat, dueDate, day));
-}
-
-/** Rent paid two days early is paid. Daily and weekly chores only count for the day itself. */
-function dayCredited(repeat: Repeat, dueDate: Day, day: Day): Day {
-  const canBeEarly = repeat.kind === 'monthly' || (repeat.kind === 'weekly' && repeat.every > 1);
-  return canBeEarly ? laterOf(day, dueDate) : day;
-}
-
-export interface Ticking {
-  done: boolean;
-  at: Instant;
-  day: Day;
-}
-
-/** The chore ticked or unticked on a day, or null where it is that way already. */
-export function withDone<T extends Chore>(stored: T, { done, at, day }: Ticking): T | null {
-  const chore = asOf(stored, day);
-  if (done === (chore.tick !== null)) return null;
-  if (!done) return { ...chore, tick: null };
-
-  const { repeat, dueDate } = chore;
-  if (!repeat || !dueDate) return { ...chore, tick: { at, day, backOn: null, eventId: null } };
-  const credited = dayCredited(repeat, dueDate, day);
-  const backOn = dayBack(repeat, dueDate, credited);
-  return { ...chore, tick: { at, day: credited, backOn, eventId: null } };
-}
-
-/** The first day whose occurrence is still to be done, or null where there is none. */
-export function firstOutstandingDay(chore: Chore): Day | null {
-  return chore.tick ? chore.tick.backOn : chore.dueDate;
-}
-
+/** Whether the time that fell on `day` is still to be done. */
 export function isOutstanding(chore: Chore, day: Day): boolean {
-  const first = firstOutstandingDay(chore);
-  return first !== null && first <= day;
+  if (!repeats(chore)) return !chore.tick && chore.dueDate !== null && chore.dueDate <= day;
+  return (isEveryDay(chore.repeat.rule) ? chore.repeat.slot : chore.dueDate) <= day;
 }
 
-export function canTakeTurns({ repeat, assignee }: Pick<Chore, 'repeat' | 'assignee'>): boolean {
-  return repeat !== null && (assignee === 'A' || assignee === 'B');
+/** The first day of the schedule after this time's slot, and after all of `days`. */
+export function slotAfter({ rule, slot }: Repeat, ...days: Day[]): Day {
+  return fittingDay(rule, slot, plusDays(latestOf(slot, ...days), 1));
+}
+
+export interface Occurrence {
+  day: Day;
+  assignee: Assignee;
+}
+
+/** The times that a chore is due from a day on, and whose each will be if all are ticked. */
+export function* occurrences(chore: Chore, from: Day): Generator<Occurrence, void> {
+  const { dueDate, assignee, repeat } = chore;
+  const isAhead = dueDate !== null && dueDate >= from && isOutstanding(chore, dueDate);
+  if (isAhead) yield { day: dueDate, assignee };
+  if (!repeat || !dueDate) return;
+
+  // A miss keeps the turn.
+  let whose = isAhead ? turnAfter(repeat) : repeat.whose;
+  for (let day = slotAfter(repeat, dueDate, plusDays(from, -1)); ; day = slotAfter(repeat, day)) {
+    yield { day, assignee: whose };
+    whose = turnAfter({ ...repeat, whose });
+  }
 }

@@ -2,6 +2,8 @@ import type { Moment } from './calendar';
 import { dueLabel } from './date-labels';
 import type { Chore, Locale, Names } from './model';
 import { badgesOf, whoseOf, type Badge } from './people';
+import { repeatLabel } from './rule-label';
+import { sectionOf, shownAs } from './sections';
 import { glanceWordsFor } from './words/glance';
 
 /** A chore as the list and every widget draw it. */
@@ -9,10 +11,14 @@ export interface RowView {
   id: string;
   title: string;
   done: boolean;
+  /** A repeat that was ticked on an earlier day. Its circle asks: Done early, or Untick. */
+  asks: boolean;
   badges: Badge[];
+  /** When it is due. For a ticked repeat, when it comes back and for whom. */
   due: string | null;
   overdue: boolean;
-  repeats: boolean;
+  /** Its repeat in a few words. */
+  rule: string | null;
   /** The checkbox's name for screen readers. It starts with the title. */
   label: string;
 }
@@ -22,26 +28,39 @@ export function isOverdue({ tick, dueDate, dueTime }: Chore, now: Moment): boole
   return dueDate < now.day || (dueDate === now.day && dueTime !== null && dueTime < now.time);
 }
 
+function dueWords(chore: Chore, names: Names, now: Moment, locale: Locale): string | null {
+  const { dueDate, dueTime, assignee, tick, repeat } = chore;
+  if (!dueDate) return null;
+  const when = dueLabel(dueDate, dueTime, now.day, locale);
+  if (!tick || !repeat) return when;
+  const { next, nextFor } = glanceWordsFor(locale).row;
+  const whose = whoseOf(assignee, names, locale);
+  return whose ? nextFor(when, whose) : next(when);
+}
+
 export function rowView(chore: Chore, names: Names, now: Moment, locale: Locale): RowView {
-  const { id, title, assignee, dueDate, dueTime } = chore;
-  const due = dueDate && dueLabel(dueDate, dueTime, now.day, locale);
+  const { id, title, tick, repeat } = chore;
+  const { assignee } = shownAs(chore, now.day);
+  const asks = tick !== null && sectionOf(chore, now.day) === 'comingUp';
+  const due = dueWords(chore, names, now, locale);
   const overdue = isOverdue(chore, now);
-  const repeats = chore.repeat !== null;
+  const rule = repeat && repeatLabel(repeat, locale);
   const spoken = [
     title,
-    whoseOf(assignee, names, locale),
+    !asks && whoseOf(assignee, names, locale),
     due,
     overdue && glanceWordsFor(locale).row.overdue,
-    repeats && glanceWordsFor(locale).row.repeats,
+    rule,
   ];
   return {
     id,
     title,
-    done: chore.tick !== null,
+    done: tick !== null,
+    asks,
     badges: badgesOf(assignee, names),
     due,
     overdue,
-    repeats,
+    rule,
     label: spoken.filter(Boolean).join(', '),
   };
 }

@@ -1,97 +1,65 @@
 import * as v from 'valibot';
-import { RepeatSchema, TaskSchema, type Day, type Repeat, type Task, type Tick } from './model';
-import { asOf, canTakeTurns, dayBack } from './repeats';
-import { firstOccurrence, occurrenceFrom } from './schedule';
+import { latestOf } from './calendar';
+import { RuleSchema, TaskSchema, type Assignee, type Day, type Rule, type Task } from './model';
 import type { Refusal } from './refusal';
+import { fitsRepeat } from './reminders/reminder';
+import { asOf, repeats, rewound } from './repeats';
+import { isEveryDay } from './schedule';
 import { cleanText, textProblem } from './text';
 
-const EDITABLE = [
-  'title',
-  'listId',
-  'assignee',
-  'dueDate',
-  'dueTime',
-  'reminderOffsetMin',
-  'repeat',
-  'takeTurns',
-] as const;
+/** Of a repeat, the date and the assignee are this time only. */
+export type TaskEdit = Partial<
+  Pick<Task, 'title' | 'listId' | 'assignee' | 'dueDate' | 'dueTime' | 'reminderOffsetMin'>
+>;
 
-export type TaskFields = Pick<Task, (typeof EDITABLE)[number]>;
-export type TaskEdit = Partial<TaskFields>;
-
-/** Only what was edited, so that saving cannot undo a change that arrived meanwhile. */
-export function editedFields(before: TaskFields, after: TaskFields): TaskEdit {
-  const edited = EDITABLE.filter(
-    (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]),
-  );
-  // Removing the date removes these two, unless the edit states them.
-  if (edited.includes('dueDate') && after.dueDate === null) {
-    edited.push('dueTime', 'reminderOffsetMin');
-  }
-  return Object.fromEntries(edited.map((field) => [field, after[field]]));
+export function ruleProblem(rule: Rule | null | undefined): Refusal | null {
+  if (!rule || v.safeParse(RuleSchema, rule).success) return null;
+  return rule.kind === 'weekly' && rule.weekdays.length === 0 ? 'noWeekdays' : 'badRepeat';
 }
 
-export function repeatProblem({ repeat }: Pick<Task, 'repeat'>): Refusal | null {
-  if (!repeat || v.safeParse(RepeatSchema, repeat).success) return null;
-  return repeat.kind === 'weekly' && repeat.weekdays.length === 0 ? 'noWeekdays' : 'badRepeat';
+export function taskProblem(task: Task): Refusal | null {
+  return textProblem('TaskTitle', task.title) ?? (v.is(TaskSchema, task) ? null : 'badDate');
 }
 
-export function editProblem(task: Task, edit: TaskEdit): Refusal | null {
-  const edited = { ...task, ...edit };
-  return (
-    textProblem('TaskTitle', edited.title) ??
-    repeatProblem(edited) ??
-    (v.is(TaskSchema, edited) ? null : 'badDate')
-  );
+function moved(stored: Task, date: Day | null, today: Day): Task {
+  const task = asOf(stored, today);
+  if (date === task.dueDate) return stored;
+  // A new date on a ticked one-off reopens it.
+  if (!repeats(task))
+    return { ...task, dueDate: date, tick: date ? null : task.tick, snooze: null };
+  if (date === null) return stored;
+
+  const { rule, slot } = task.repeat;
+  const dueDate = isEveryDay(rule) ? latestOf(date, today) : date;
+  // A count of days has no rhythm to keep: it goes on from wherever this time falls.
+  const series = { slot: rule.kind === 'daily' ? dueDate : slot, setOn: today, rest: null };
+  return { ...task, dueDate, snooze: null, repeat: { ...task.repeat, ...series } };
 }
 
-/** Where a repeat is due after an edit. `task` is how it stood before. */
-function dueDateFor(repeat: Repeat, asked: Day | null, task: Task, today: Day): Day {
-  const fitted = firstOccurrence(repeat, asked ?? today);
-  const { repeat: before, dueDate } = task;
-  if (!before || !dueDate || asked !== dueDate) return fitted;
-
-  // The date was the old rule's doing, and no choice of the user's, unless it is further off.
-  const isChosen = dueDate > firstOccurrence(before, today);
-  const isSameRule =
-    JSON.stringify({ ...before, every: 0 }) === JSON.stringify({ ...repeat, every: 0 });
-  if (isChosen || isSameRule || (dueDate <= today && fitted === dueDate)) return fitted;
-  const keepsRhythm = repeat.kind === before.kind && repeat.every === before.every;
-  return keepsRhythm ? occurrenceFrom(repeat, dueDate, today) : firstOccurrence(repeat, today);
+function assigned(stored: Task, assignee: Assignee, today: Day): Task {
+  const task = rewound(stored, today);
+  if (!repeats(task))
+    return { ...task, assignee, tick: task.tick && { ...task.tick, by: assignee } };
+  const isDailyBehind = isEveryDay(task.repeat.rule) && task.dueDate < today;
+  if (!isDailyBehind) return { ...task, assignee };
+  // Its cover is for today, and must say so.
+  return { ...asOf(task, today), assignee, repeat: { ...task.repeat, setOn: today } };
 }
 
-/** A ticked task's tick under its new schedule, which never brings it back in the past. */
-function rescheduled(tick: Tick, { repeat, dueDate }: Task, before: Task, today: Day): Tick {
-  if (!repeat || !dueDate) return { ...tick, backOn: null };
-  const day = repeat.kind === before.repeat?.kind || tick.day < today ? tick.day : today;
-  const isNewDate = dueDate !== before.dueDate && dueDate > day;
-  const backOn = isNewDate ? dueDate : dayBack(repeat, dueDate, day);
-  if (backOn >= today) return { ...tick, day, backOn };
-  return {
-    ...tick,
-    day,
-    backOn: repeat.kind === 'daily' ? today : occurrenceFrom(repeat, dueDate, today),
-  };
+/** The task with the fields that depend on each other made to agree. */
+export function consistent(task: Task): Task {
+  const dueTime = task.dueDate && task.dueTime;
+  const offset = dueTime ? task.reminderOffsetMin : null;
+  const reminderOffsetMin = offset === null || fitsRepeat(offset, task.repeat?.rule) ? offset : 0;
+  return { ...task, dueTime, reminderOffsetMin, snooze: offset === null ? null : task.snooze };
 }
 
-/** The task with the edit in place, and the fields that depend on each other made to agree. */
-export function applyEdit(task: Task, edit: TaskEdit, today: Day): Task {
-  const cleared = edit.dueDate === null ? { dueTime: null, reminderOffsetMin: null } : {};
-  const next: Task = { ...task, ...cleared, ...edit };
-  next.title = cleanText(next.title);
-  if (next.repeat) next.dueDate = dueDateFor(next.repeat, next.dueDate, task, today);
-  if (!next.dueDate) next.dueTime = null;
-  if (!next.dueTime) next.reminderOffsetMin = null;
-  if (!canTakeTurns(next)) next.takeTurns = false;
-
-  const dateMoved = next.dueDate !== task.dueDate;
-  if (dateMoved || next.dueTime !== task.dueTime || next.reminderOffsetMin === null) {
-    next.snooze = null;
-  }
-  if (!next.tick || !(dateMoved || 'repeat' in edit)) return next;
-
-  next.tick = rescheduled(next.tick, next, task, today);
-  // If that brings it back at once, a turn that was chosen in this very edit stands.
-  const isTurnChosen = 'assignee' in edit || 'takeTurns' in edit;
-  return { ...asOf(next, today), ...(isTurnChosen && { assignee: next.assignee }) };
+/** Changes what the edit names and no more, so a date that merely rolled on is never stored. */
+export function withEdit(stored: Task, edit: TaskEdit, today: Day): Task {
+  const { dueDate, assignee, ...fields } = edit;
+  let task = { ...stored, ...fields, title: cleanText(fields.title ?? stored.title) };
+  if (task.dueTime !== stored.dueTime) task.snooze = null;
+  if (dueDate !== undefined) task = moved(task, dueDate, today);
+  if (assignee !== undefined) task = assigned(task, assignee, today);
+  return consistent(task);
 }

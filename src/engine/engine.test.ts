@@ -93,5 +93,5 @@ test('a change leaves every other row the same object, so that no other row rend
   await rig.engine.refresh();
   const before = rig.engine.state.rows;
   await rig.setDone(first);
-  expect(rig.engine.state.rows.map((row) => before.indexOf(row))).toEqual([1, 2, -1]);
+  expect(rig.engine.state.rows.map((row) => before.indexOf(row))).toEqual([0, 2, -1]);
 });

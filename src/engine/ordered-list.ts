@@ -13,7 +13,7 @@ export class OrderedList {
 
   update(household: Household, today: Day, writes: readonly Write[]): readonly Task[] {
     const { activeListId, sortMode } = household.settings;
-    const order = listOrder(sortMode);
+    const order = listOrder(sortMode, today);
     const key = `${activeListId} ${sortMode} ${today}`;
 
     if (key !== this.key || writes.length > MOST_MOVES) {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { chance } from '../../tests/support/random';
 import { Rig } from '../../tests/support/rig';
+import { bySection } from '../core/order';
 
 const withoutIds = ({ id: _id, listId: _list, taskId: _task, tick, ...rest }) => ({
   ...rest,
@@ -20,14 +21,14 @@ test("a year of ticks ends the same through the widget's queue as in the app", a
     for (const hour of [7, 12, 19, 23]) {
       inApp.now = onWidget.now = new Date(2027, 0, 7 + day, hour, random.int(0, 59)).getTime();
       inApp.engine.moveClock();
-      const { rows, openCount } = onWidget.widget();
-      expect(rows.map(({ title }) => title)).toEqual(
-        inApp.engine.state.rows.map(({ title }) => title),
-      );
-      if (openCount === 0) continue;
-      const place = random.int(0, random.oneIn(12) ? 13 : openCount - 1);
+      const rows = onWidget.widgetRows().filter(({ asks }) => !asks);
+      const { toDo, done } = bySection(inApp.engine.state.rows, inApp.engine.state.now.day);
+      const tasks = [...toDo, ...done];
+      expect(rows.map(({ title }) => title)).toEqual(tasks.map(({ title }) => title));
+      if (toDo.length === 0) continue;
+      const place = random.int(0, (random.oneIn(12) ? tasks : toDo).length - 1);
       onWidget.queueTap(rows[place].id, !rows[place].done);
-      await inApp.setDone(inApp.engine.state.rows[place].id, !rows[place].done);
+      await inApp.setDone(tasks[place].id, !rows[place].done);
     }
     if (random.oneIn(40)) await (await onWidget.open()).close();
   }

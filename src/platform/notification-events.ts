@@ -15,7 +15,9 @@ export function onNotificationEvent(handle: (command: Command | null) => Promise
     const action = ACTIONS.find(({ id }) => id === detail.pressAction?.id);
     if (type === EventType.PRESS && occurrence) openTask(occurrence.taskId);
     else if (type === EventType.ACTION_PRESS && occurrence && action) {
-      await handle({ type: action.id, ...occurrence });
+      const { taskId, day } = occurrence;
+      const done = { type: 'setDone', taskIds: [taskId], done: true, countsFor: day } as const;
+      await handle(action.id === 'snooze' ? { type: 'snooze', taskId, day } : done);
     } else if (WAKING_EVENTS.includes(type)) await handle(null);
   }
   notifee.onBackgroundEvent(onEvent);

@@ -27,13 +27,14 @@ export function chance(seed) {
       DAILY,
       everyDays(int(2, 9)),
       weekly(weekdays()),
-      weekly(weekdays(), int(2, 4)),
+      weekly(weekdays(), int(2, 4), int(0, 1)),
       monthly(int(1, 31), int(1, 3)),
     ]);
   return {
     int,
     oneIn,
     pick,
+    repeat,
     title: () => `${pick(VERBS)} ${pick(THINGS)}`,
     /** Fields for a task. One in `repeats` repeats. */
     fields: (today, repeats = 2) => ({

@@ -8,7 +8,7 @@ import { appendTap, newTap, parseQueue } from '../../src/core/widget/taps';
 import { widgetView } from '../../src/core/widget/view';
 import { Engine } from '../../src/engine/engine';
 import { connectFile, readTable } from './database-file';
-import { at, US } from './home';
+import { at, newTask, US } from './home';
 
 /** The real engine on a real SQLite file, with a widget and a notification system in memory. */
 export class Rig {
@@ -98,13 +98,14 @@ export class Rig {
     return writes.map(({ id }) => id);
   }
 
-  async add(title, edit = {}) {
-    const [taskId] = await this.addAll([title]);
-    await this.do({ type: 'editTask', taskId, edit });
-    return taskId;
+  async add(title, fields = {}) {
+    const listId = this.engine.state.settings.activeListId;
+    return (await this.do({ type: 'addTasks', listId, tasks: [newTask(title, fields)] }))
+      .taskIds[0];
   }
 
   setDone = (taskId, done = true) => this.do({ type: 'setDone', taskIds: [taskId], done });
+  task = (id) => this.engine.household.tasks.get(id);
   stored = (table) => readTable(this.file, table);
 
   queueTap(taskId, done) {
@@ -123,6 +124,8 @@ export class Rig {
       height: 800,
       fontScale: 1,
     });
+
+  widgetRows = () => this.widget().rows;
 
   /** Makes the nth SQL statement from now fail, counting only those that match. */
   failStatement(nth, pattern = /./) {

@@ -1,13 +1,24 @@
 import type { Household, Write } from '../household';
-import type { Assignee, Day, Instant, Settings, Task, Tick } from '../model';
+import type { Assignee, Day, Instant, Settings, Task } from '../model';
 import type { Refusal } from '../refusal';
+import type { SeriesEdit } from '../series-edit';
 import type { TaskEdit } from '../task-edit';
+import type { TickDetails } from '../ticking';
 import type { Tap } from '../widget/taps';
 
-export interface NewTask {
+export interface NewTask extends Omit<TaskEdit, 'listId'> {
   title: string;
-  assignee?: Assignee;
+  series?: SeriesEdit;
+  /** Arrives ticked, with no credit in the recap. */
   done?: boolean;
+}
+
+/** What a command did to one task, and the writes that would put its events back. */
+export interface TaskChange {
+  taskId: string;
+  before: Task | null;
+  after: Task | null;
+  events: Write[];
 }
 
 export type SettingsEdit = Partial<Omit<Settings, 'onboarded'>>;
@@ -24,16 +35,18 @@ export type Command =
   | { type: 'deleteList'; listId: string }
   | { type: 'addTasks'; listId: string; tasks: readonly NewTask[] }
   | { type: 'editTask'; taskId: string; edit: TaskEdit }
+  | ({ type: 'setRepeat'; taskId: string } & SeriesEdit)
   | { type: 'deleteTasks'; taskIds: readonly string[] }
-  | { type: 'restoreTasks'; tasks: readonly Task[] }
   | { type: 'clearCompleted'; listId: string }
-  | { type: 'setDone'; taskIds: readonly string[]; done: boolean }
+  | ({ type: 'setDone'; taskIds: readonly string[]; done: boolean } & TickDetails)
   | { type: 'widgetTap'; tap: Tap }
-  | { type: 'untickAll'; listId: string }
-  | { type: 'restoreTicks'; ticks: readonly { taskId: string; tick: Tick }[] }
-  | { type: 'skip'; taskId: string; day: Day }
-  | { type: 'reminderDone'; taskId: string; day: Day }
-  | { type: 'snooze'; taskId: string; day: Day };
+  | { type: 'credit'; taskId: string; by: Assignee }
+  | { type: 'reopen'; taskIds: readonly string[] }
+  | { type: 'skip'; taskIds: readonly string[]; through: Day; isAway?: boolean }
+  | { type: 'comeBack' }
+  | { type: 'snooze'; taskId: string; day: Day }
+  | { type: 'revert'; changes: readonly TaskChange[] }
+  | { type: 'together'; commands: readonly Command[] };
 
 export type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
 
@@ -45,15 +58,20 @@ export interface Context {
 }
 
 /** What a command comes to. A refused one has its reason and no writes. */
-export interface Decision {
+export interface Outcome {
   writes: readonly Write[];
-  undo?: Command;
   refusal?: Refusal;
 }
 
-export const NOTHING: Decision = { writes: [] };
+export interface Decision extends Outcome {
+  /** The tasks that it added, changed or deleted. */
+  taskIds: readonly string[];
+  undo?: CommandOf<'revert'>;
+}
 
-export function refuse(refusal: Refusal): Decision {
+export const NOTHING: Outcome = { writes: [] };
+
+export function refuse(refusal: Refusal): Outcome {
   return { writes: [], refusal };
 }
 

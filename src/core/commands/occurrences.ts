@@ -1,36 +1,50 @@
-import { END_OF_DAY, HOUR, instantOf, laterOf } from '../calendar';
-import { asOf, isOutstanding } from '../repeats';
-import { occurrenceAfter } from '../schedule';
-import { NOTHING, putTask, type CommandOf, type Context, type Decision } from './command';
-import { tickWrites } from './ticks';
+import { HOUR, latestOf, plusDays } from '../calendar';
+import { tasksNamed } from '../household';
+import type { Day, Repeat, Task } from '../model';
+import { asOf, isOutstanding, onSlot, repeats, slotAfter, type Repeating } from '../repeats';
+import { fittingDay } from '../schedule';
+import { NOTHING, putTask, type CommandOf, type Context, type Outcome } from './command';
 
-export function skip({ taskId, day }: CommandOf<'skip'>, { household, today }: Context): Decision {
-  const stored = household.tasks.get(taskId);
-  const task = stored && asOf(stored, today);
-  if (!task?.repeat || task.tick || task.dueDate !== day) return NOTHING;
-  const dueDate = occurrenceAfter(task.repeat, day, laterOf(day, today));
-  return {
-    writes: [putTask({ ...task, dueDate })],
-    undo: { type: 'editTask', taskId, edit: { dueDate: day } },
-  };
+function repeatsAmong(tasks: Iterable<Task>, today: Day): Repeating<Task>[] {
+  return [...tasks].map((task) => asOf(task, today)).filter(repeats);
 }
 
-/** Done on a notification finishes the occurrence that it was for, which may not be today's. */
-export function reminderDone(command: CommandOf<'reminderDone'>, context: Context): Decision {
-  const { taskId, day } = command;
-  const { household, now, today } = context;
-  const task = household.tasks.get(taskId);
-  if (!task || !isOutstanding(task, day)) return NOTHING;
-
-  const isOvertaken = task.repeat && occurrenceAfter(task.repeat, day, day) <= today;
-  const when = isOvertaken
-    ? { at: instantOf(day, task.dueTime ?? END_OF_DAY), day }
-    : { at: now, day: task.repeat ? laterOf(day, today) : today };
-  return { writes: tickWrites(taskId, { done: true, ...when }, context) };
+function resting(task: Repeating<Task>, rest: Repeat['rest']): Repeating<Task> {
+  return { ...task, snooze: null, repeat: { ...task.repeat, rest } };
 }
 
-export function snooze({ taskId, day }: CommandOf<'snooze'>, context: Context): Decision {
+/** The rest that a repeat is taking while the household is away, if it is. */
+export function restOf({ repeat }: Task, today: Day): Repeat['rest'] {
+  return repeat?.rest && repeat.rest.until > today ? repeat.rest : null;
+}
+
+/** Moves repeats past a day, with no credit and no change of turn. */
+export function skip(command: CommandOf<'skip'>, { household, today }: Context): Outcome {
+  const { taskIds, through, isAway } = command;
+  const writes = repeatsAmong(tasksNamed(household, taskIds), today)
+    .filter(({ dueDate }) => dueDate <= through)
+    .map((task) => {
+      const from = restOf(task, today)?.from ?? task.repeat.slot;
+      const rest = isAway ? { from, until: plusDays(through, 1) } : null;
+      return putTask(onSlot(resting(task, rest), slotAfter(task.repeat, through), today));
+    });
+  return { writes };
+}
+
+/** Ends a holiday early. Each resting repeat is due on its next day from today. */
+export function comeBack(_command: CommandOf<'comeBack'>, { household, today }: Context): Outcome {
+  const writes = repeatsAmong(household.tasks.values(), today).flatMap((task) => {
+    const rest = restOf(task, today);
+    if (!rest) return [];
+    const { tick, repeat } = task;
+    const from = latestOf(today, rest.from, tick ? plusDays(tick.day, 1) : today);
+    return putTask(onSlot(resting(task, null), fittingDay(repeat.rule, rest.from, from), today));
+  });
+  return { writes };
+}
+
+export function snooze({ taskId, day }: CommandOf<'snooze'>, context: Context): Outcome {
   const task = context.household.tasks.get(taskId);
-  if (!task || !isOutstanding(task, day)) return NOTHING;
+  if (!task || !isOutstanding(asOf(task, context.today), day)) return NOTHING;
   return { writes: [putTask({ ...task, snooze: { day, until: context.now + HOUR } })] };
 }

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { isSameJson } from '../json';
 import { SettingsSchema, type Settings } from '../model';
 import { cleanText, textProblem } from '../text';
-import { NOTHING, refuse, type CommandOf, type Context, type Decision } from './command';
+import { NOTHING, refuse, type CommandOf, type Context, type Outcome } from './command';
 import { newList } from './lists';
 
-function putSettings(settings: Settings): Decision {
+function putSettings(settings: Settings): Outcome {
   if (!v.is(SettingsSchema, settings)) return refuse('badSetting');
   const problem = textProblem('Name', settings.nameA) ?? textProblem('Name', settings.nameB);
   if (problem) return refuse(problem);
@@ -15,7 +16,7 @@ function putSettings(settings: Settings): Decision {
 export function onboard(
   { nameA, nameB, listTitle }: CommandOf<'onboard'>,
   context: Context,
-): Decision {
+): Outcome {
   const { settings } = context.household;
   if (settings.onboarded) return NOTHING;
   const list = newList(listTitle, context);
@@ -24,9 +25,8 @@ export function onboard(
   return { writes: [{ table: 'lists', id: list.id, row: list }, ...named.writes] };
 }
 
-export function editSettings({ edit }: CommandOf<'editSettings'>, context: Context): Decision {
+export function editSettings({ edit }: CommandOf<'editSettings'>, context: Context): Outcome {
   const { settings, lists } = context.household;
   const next = { ...settings, ...edit };
-  const isSame = JSON.stringify(next) === JSON.stringify(settings);
-  return isSame || !lists.has(next.activeListId) ? NOTHING : putSettings(next);
+  return isSameJson(next, settings) || !lists.has(next.activeListId) ? NOTHING : putSettings(next);
 }

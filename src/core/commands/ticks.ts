@@ -1,65 +1,48 @@
-import { tasksOf, type Write } from '../household';
-import type { CompletionEvent, Instant, Task } from '../model';
-import { asOf, withDone, type Ticking } from '../repeats';
-import { NOTHING, putTask, type CommandOf, type Context, type Decision } from './command';
+import { tasksNamed, type Write } from '../household';
+import type { Task } from '../model';
+import { withDone, type Ticking } from '../ticking';
+import { NOTHING, putTask, type CommandOf, type Context, type Outcome } from './command';
+import { putEvent } from './events';
 
 /** Enough to recognise any tap that the system might still deliver again. */
 const REMEMBERED_TAPS = 50;
 
-export function eventOf(task: Task, id: string, completedAt: Instant): CompletionEvent {
-  const { listId, title, assignee } = task;
-  return { id, taskId: task.id, listId, title, assignee, completedAt, repeats: !!task.repeat };
-}
-
 /** A tick and its event are written together, and an untick takes back exactly that event. */
-export function tickWrites(taskId: string, ticking: Ticking, context: Context): Write[] {
-  const stored = context.household.tasks.get(taskId);
-  const task = stored && withDone(stored, ticking);
+function tickWrites(stored: Task, ticking: Ticking, { household, newId }: Context): Write[] {
+  const task = withDone(stored, ticking);
   if (!task) return [];
-
-  if (!task.tick) {
-    const id = stored.tick?.eventId;
-    return id ? [putTask(task), { table: 'events', id, row: null }] : [putTask(task)];
+  if (task.tick) {
+    const ticked = { ...task, tick: { ...task.tick, eventId: newId() } };
+    return [putTask(ticked), ...putEvent(ticked, household)];
   }
-  const id = context.newId();
-  return [
-    putTask({ ...task, tick: { ...task.tick, eventId: id } }),
-    { table: 'events', id, row: eventOf(task, id, ticking.at) },
-  ];
+  const id = stored.tick?.eventId;
+  return id ? [putTask(task), { table: 'events', id, row: null }] : [putTask(task)];
 }
 
-export function setDone({ taskIds, done }: CommandOf<'setDone'>, context: Context): Decision {
-  const ticking = { done, at: context.now, day: context.today };
-  const writes = taskIds.flatMap((taskId) => tickWrites(taskId, ticking, context));
-  return writes.length > 0 ? { writes, undo: { type: 'setDone', taskIds, done: !done } } : NOTHING;
+export function setDone(command: CommandOf<'setDone'>, context: Context): Outcome {
+  const ticking = { ...command, at: context.now, day: context.today };
+  const tasks = tasksNamed(context.household, command.taskIds);
+  return { writes: tasks.flatMap((task) => tickWrites(task, ticking, context)) };
 }
 
-export function widgetTap({ tap }: CommandOf<'widgetTap'>, context: Context): Decision {
-  const { appliedTaps } = context.household;
+export function widgetTap({ tap }: CommandOf<'widgetTap'>, context: Context): Outcome {
+  const { appliedTaps, tasks } = context.household;
   if (appliedTaps.includes(tap.id)) return NOTHING;
+  const task = tasks.get(tap.taskId);
   const row = [...appliedTaps, tap.id].slice(-REMEMBERED_TAPS);
-  return { writes: [...tickWrites(tap.taskId, tap, context), { table: 'taps', row }] };
+  return { writes: [...(task ? tickWrites(task, tap, context) : []), { table: 'taps', row }] };
 }
 
-/** Starts a list over. What was done stays done in the recap. */
-export function untickAll({ listId }: CommandOf<'untickAll'>, context: Context): Decision {
-  const ticked = tasksOf(context.household, listId).flatMap((task) => {
-    const { tick } = asOf(task, context.today);
-    return tick ? [{ task, tick }] : [];
-  });
-  if (ticked.length === 0) return NOTHING;
-  const ticks = ticked.map(({ task, tick }) => ({ taskId: task.id, tick }));
-  return {
-    writes: ticked.map(({ task }) => putTask({ ...task, tick: null })),
-    undo: { type: 'restoreTicks', ticks },
-  };
+/** Changes who is credited with a tick, and nothing else. */
+export function credit({ taskId, by }: CommandOf<'credit'>, { household }: Context): Outcome {
+  const task = household.tasks.get(taskId);
+  if (!task?.tick || task.tick.by === by) return NOTHING;
+  const credited = { ...task, tick: { ...task.tick, by } };
+  return { writes: [putTask(credited), ...putEvent(task, household, { assignee: by })] };
 }
 
-export function restoreTicks({ ticks }: CommandOf<'restoreTicks'>, context: Context): Decision {
-  const writes = ticks.flatMap(({ taskId, tick }) => {
-    const task = context.household.tasks.get(taskId);
-    const stillFits = task && !task.tick && (task.repeat === null) === (tick.backOn === null);
-    return stillFits ? [putTask({ ...task, tick })] : [];
-  });
-  return { writes };
+/** Opens one-offs for another round. What was done stays done in the recap. */
+export function reopen({ taskIds }: CommandOf<'reopen'>, { household }: Context): Outcome {
+  const ticked = tasksNamed(household, taskIds).filter(({ tick, repeat }) => tick && !repeat);
+  return { writes: ticked.map((task) => putTask({ ...task, tick: null })) };
 }

@@ -1,11 +1,10 @@
-import { dayOf, laterOf } from '../calendar';
+import { dayOf, plusDays } from '../calendar';
 import { dueLabel } from '../date-labels';
 import type { Household } from '../household';
 import type { Day, Instant, Locale, Task } from '../model';
 import { firstIndexWhere } from '../order';
 import { whoseOf } from '../people';
-import { asOf, firstOutstandingDay, isOutstanding } from '../repeats';
-import { isEveryDay, occurrenceAfter, occurrenceFrom } from '../schedule';
+import { asOf, isOutstanding, occurrences } from '../repeats';
 import { wordsFor } from '../words/catalogue';
 import { fireTime, reminderId, type Reminder } from './reminder';
 
@@ -19,22 +18,18 @@ interface Firing {
   isSnooze?: true;
 }
 
-function firingAfter({ task, day }: Firing): Firing | null {
-  return task.repeat && firingOn(task, occurrenceAfter(task.repeat, day, day));
+function firingFrom(task: Task, from: Day): Firing | null {
+  const day = occurrences(task, from).next().value?.day;
+  const fireAt = day ? fireTime(task, day) : null;
+  return day && fireAt !== null ? { task, day, fireAt } : null;
 }
 
-function firingOn(task: Task, day: Day): Firing | null {
-  const fireAt = fireTime(task, day);
-  return fireAt === null ? null : { task, day, fireAt };
+function firingAfter({ task, day }: Firing): Firing | null {
+  return firingFrom(task, plusDays(day, 1));
 }
 
 function nextFiring(task: Task, now: Instant, today: Day): Firing | null {
-  const first = firstOutstandingDay(task);
-  if (first === null || (first < today && !task.repeat)) return null;
-  const needsSearch = task.repeat && first < today && !isEveryDay(task.repeat);
-  const day =
-    task.repeat && needsSearch ? occurrenceFrom(task.repeat, first, today) : laterOf(first, today);
-  let firing = firingOn(task, day);
+  let firing = firingFrom(task, today);
   while (firing && firing.fireAt <= now) firing = firingAfter(firing);
   return firing;
 }
@@ -59,8 +54,9 @@ function soonestFirings(tasks: Iterable<Task>, now: Instant): Firing[] {
     soonest.length = Math.min(soonest.length, PLAN_SIZE + 1);
   };
 
-  for (const task of tasks) {
-    if (task.reminderOffsetMin === null) continue;
+  for (const stored of tasks) {
+    if (stored.reminderOffsetMin === null) continue;
+    const task = asOf(stored, today);
     offer(nextFiring(task, now, today));
     offer(snoozedFiring(task, now));
   }

@@ -1,6 +1,7 @@
+import { dayOf } from '../calendar';
 import type { Household } from '../household';
 import type { Instant, Locale } from '../model';
-import { isOutstanding } from '../repeats';
+import { asOf, isOutstanding } from '../repeats';
 import { plannedReminders } from './plan';
 import type { Reminder } from './reminder';
 
@@ -41,7 +42,8 @@ export function reminderChanges(
     const { occurrence, state, fireAt } = reminder;
     if (!occurrence || (state !== 'shown' && fireAt > now)) return false;
     const task = household.tasks.get(occurrence.taskId);
-    return !!task && task.reminderOffsetMin !== null && isOutstanding(task, occurrence.day);
+    if (!task || task.reminderOffsetMin === null) return false;
+    return isOutstanding(asOf(task, dayOf(now)), occurrence.day);
   };
 
   const cancel = new Set(held.filter((reminder) => !isWanted(reminder)).map(({ id }) => id));

@@ -1,5 +1,8 @@
-import { instantOf, MINUTE } from '../calendar';
-import type { Chore, Day, Instant } from '../model';
+import { instantOf, MINUTE, plusDays } from '../calendar';
+import type { Chore, Day, Instant, ReminderOffset, Rule } from '../model';
+import { shortestGap } from '../schedule';
+
+const MINUTES_A_DAY = 24 * 60;
 
 /** One day of one task. */
 export interface Occurrence {
@@ -26,5 +29,12 @@ export function fireTime(
   day: Day,
 ): Instant | null {
   if (dueTime === null || reminderOffsetMin === null) return null;
-  return instantOf(day, dueTime) - reminderOffsetMin * MINUTE;
+  const daysEarly = Math.floor(reminderOffsetMin / MINUTES_A_DAY);
+  const minutesEarly = reminderOffsetMin % MINUTES_A_DAY;
+  return instantOf(plusDays(day, -daysEarly), dueTime) - minutesEarly * MINUTE;
+}
+
+/** A reminder must come after the time before the one that it is for. */
+export function fitsRepeat(offset: ReminderOffset, rule: Rule | null | undefined): boolean {
+  return !rule || offset < shortestGap(rule) * MINUTES_A_DAY;
 }

@@ -43,7 +43,9 @@ test('a reminder before midnight is for tomorrow, and Done on it finishes tomorr
   home.tick(id);
   const [{ fireAt, occurrence }] = home.plan();
   expect([fireAt, occurrence.day]).toEqual([at('2027-01-06 23:45'), '2027-01-07']);
-  home.goTo('2027-01-06 23:46').do({ type: 'reminderDone', ...occurrence });
+  home
+    .goTo('2027-01-06 23:46')
+    .do({ type: 'setDone', taskIds: [id], done: true, countsFor: occurrence.day });
   expect(home.goTo('2027-01-07 12:00').task(id).tick).not.toBeNull();
   expect(home.events()).toHaveLength(2);
 });
@@ -51,8 +53,10 @@ test('a reminder before midnight is for tomorrow, and Done on it finishes tomorr
 test('Done on a missed weekly ticks it now', () => {
   const home = new Home('2027-01-04 09:00');
   const id = home.add('Bins', { repeat: weekly([1, 4]), dueTime: '18:00', reminderOffsetMin: 0 });
-  home.goTo('2027-01-05 07:00').do({ type: 'reminderDone', taskId: id, day: '2027-01-04' });
-  expect(home.task(id).tick).toMatchObject({ at: home.now, backOn: '2027-01-07' });
+  home
+    .goTo('2027-01-05 07:00')
+    .do({ type: 'setDone', taskIds: [id], done: true, countsFor: '2027-01-04' });
+  expect(home.task(id)).toMatchObject({ tick: { at: home.now }, dueDate: '2027-01-07' });
 });
 
 test('keeps the soonest 50, and ends a plan that is cut short by asking for the app', () => {
@@ -129,4 +133,41 @@ test('a tick ends the reminders up to its own day, and none after', () => {
   const id = home.add('Bins', { repeat: weekly([1, 4]), dueTime: '18:00', reminderOffsetMin: 0 });
   home.goTo('2027-01-07 09:00').tick(id);
   expect(remindersEndedBy(home.task(id))).toEqual([`${id}@2027-01-04`, `${id}@2027-01-07`]);
+});
+
+test('case 39: a snooze over midnight outlives a rename, and cover for the new day', () => {
+  const home = new Home();
+  const id = home.add('Dishes', daily('23:30'));
+  home.goTo('2027-01-06 23:30').do({ type: 'snooze', taskId: id, day: '2027-01-06' });
+  home.goTo('2027-01-07 00:10').save(id, { title: 'Pots' });
+  home.edit(id, { assignee: 'B' });
+  expect(home.plan()[0]).toMatchObject({ title: 'Pots', fireAt: at('2027-01-07 00:30') });
+});
+
+test('a day or a week early is on the wall clock, over a clock change', () => {
+  moveTo('America/New_York');
+  const home = new Home();
+  home.add('MOT', { dueDate: '2027-03-14', dueTime: '09:00', reminderOffsetMin: 1440 });
+  home.add('Rent', { dueDate: '2027-03-20', dueTime: '09:00', reminderOffsetMin: 10_080 });
+  expect(utcTimes(home, 2)).toEqual(['03-13T14:00', '03-13T14:00']);
+});
+
+test.each([
+  [DAILY, 1440, 0],
+  [{ kind: 'daily', every: 2 }, 1440, 1440],
+  [weekly([1, 4]), 1440, 1440],
+  [weekly([0, 6]), 1440, 0],
+  [weekly([0, 1], 2), 1440, 1440],
+  [weekly([1]), 10_080, 0],
+  [weekly([1], 2), 10_080, 10_080],
+  [{ kind: 'monthly', every: 1, dayOfMonth: 1 }, 10_080, 10_080],
+])('an early reminder stays only where it is shorter than the repeat: %j', (rule, offset, kept) => {
+  const home = new Home();
+  const id = home.add('Chore', {
+    dueDate: '2027-02-01',
+    dueTime: '09:00',
+    reminderOffsetMin: offset,
+  });
+  home.save(id, { rule });
+  expect(home.task(id).reminderOffsetMin).toBe(kept);
 });

@@ -1,60 +1,22 @@
 import type { Moment } from '../calendar';
-import { lastAppliedTap, type Household } from '../household';
+import { lastAppliedTap, listsOldestFirst, type Household } from '../household';
 import { compactJson } from '../json';
-import type { Chore, Day, Locale, SortMode, Task } from '../model';
-import { countOpen, firstIndexWhere, listOrder } from '../order';
-import { asOf } from '../repeats';
-import { isEveryDay } from '../schedule';
+import type { Chore, Day, Locale, Task } from '../model';
+import { rewound } from '../repeats';
+import { dueFrom } from '../sections';
 import { shorten } from '../text';
-import { MAX_ROWS } from './layout';
 import { SNAPSHOT_FORMAT, type Snapshot } from './snapshot';
+import { tallyOf } from './tally';
 
-/** With the names and the counts, this keeps a snapshot under 32 KB. */
-const ITEM_BYTES = 24_000;
-const RETURN_DAYS = 200;
+const MOST_BYTES = 32_000;
 const TITLE_UNITS = 160;
-/** How far down a long list the widget can work before the app has to run again. */
-const DEPTH = 60;
-const LAST_DAY: Day = '9999-12-31';
+const OTHER_TITLE_UNITS = 32;
+/** The days tallied for the tasks left out, and the room that they can take. */
+const REST = { days: 150, bytes: 2900 };
+/** The days tallied for all other lists together. */
+const OTHER_DAYS = 300;
 
-/**
- * Of tasks whose order among themselves is fixed once each has arrived, those that can reach the
- * top on some day, each with the highest place that it can take.
- */
-function contenders(tasks: readonly Task[], sortMode: SortMode, today: Day): [Task, number][] {
-  const order = listOrder(sortMode);
-  const arrivals: Day[] = [];
-  const found: [Task, number][] = [];
-  const entries = tasks.map((task) => ({ task, settled: asOf(task, LAST_DAY) }));
-  for (const { task } of entries.sort((a, b) => order(a.settled, b.settled))) {
-    const start = task.tick?.backOn ?? (isEveryDay(task.repeat) ? task.dueDate : null) ?? today;
-    const place = firstIndexWhere(arrivals, (day) => day > start);
-    if (place >= DEPTH) continue;
-    arrivals.splice(place, 0, start);
-    found.push([task, place]);
-  }
-  return found;
-}
-
-/** The tasks that a widget may come to show with the app closed, the most likely first. */
-function candidates(ordered: readonly Task[], sortMode: SortMode, today: Day): Set<Task> {
-  const open = countOpen(ordered);
-  // Daily tasks move with the calendar, past those that keep their date, so each kind races alone.
-  const daily: Task[] = [];
-  const dated: Task[] = [];
-  let openDated = 0;
-  for (const task of ordered) {
-    if (isEveryDay(task.repeat)) daily.push(task);
-    else if (task.tick ? task.repeat : openDated++ < DEPTH) dated.push(task);
-  }
-  const later = [...contenders(daily, sortMode, today), ...contenders(dated, sortMode, today)];
-  return new Set([
-    ...ordered.slice(0, MAX_ROWS),
-    ...later.sort((a, b) => a[1] - b[1]).map(([task]) => task),
-    ...ordered.slice(0, DEPTH),
-    ...ordered.slice(open, open + DEPTH),
-  ]);
-}
+const bytesOf = (value: unknown): number => new TextEncoder().encode(compactJson(value)).length;
 
 interface SizedItem {
   item: Chore;
@@ -67,24 +29,46 @@ const sizedItems = new WeakMap<Task, SizedItem>();
 function sizedItemOf(task: Task): SizedItem {
   const known = sizedItems.get(task);
   if (known) return known;
-  const { listId: _list, snooze: _snooze, ...chore } = task;
+  const { listId: _list, ...chore } = task;
   const tick = chore.tick && { ...chore.tick, eventId: null };
   const item = { ...chore, title: shorten(chore.title, TITLE_UNITS), tick };
-  const sized = { item, bytes: new TextEncoder().encode(compactJson(item)).length };
+  const sized = { item, bytes: bytesOf(item) + ','.length };
   sizedItems.set(task, sized);
   return sized;
 }
 
-function countRest(ordered: readonly Task[], taken: ReadonlySet<Task>): Snapshot['rest'] {
-  const rest = { open: 0, done: 0 };
-  const back = new Map<Day, number>();
-  for (const task of ordered) {
-    if (taken.has(task)) continue;
-    rest[task.tick ? 'done' : 'open']++;
-    if (task.tick?.backOn) back.set(task.tick.backOn, (back.get(task.tick.backOn) ?? 0) + 1);
+function itemsThatFit(tasks: readonly Task[], { tasks: stored }: Household, room: number): Chore[] {
+  const items: Chore[] = [];
+  for (const task of tasks) {
+    // As it is stored, and not as it stands today: the widget may be shown another day.
+    const { item, bytes } = sizedItemOf(stored.get(task.id) ?? task);
+    if ((room -= bytes) < 0) break;
+    items.push(item);
   }
-  const soonest = [...back].sort(([a], [b]) => (a < b ? -1 : 1)).slice(0, RETURN_DAYS);
-  return { ...rest, back: Object.fromEntries(soonest) };
+  return items;
+}
+
+/** Moves the latest tick to the front, so that a widget can undo it however long the list is. */
+function latestTickFirst(ordered: readonly Task[]): readonly Task[] {
+  const tickedAt = (task: Task | undefined): number => task?.tick?.at ?? 0;
+  let latest: Task | undefined;
+  for (const task of ordered) if (tickedAt(task) > tickedAt(latest)) latest = task;
+  return latest ? [latest, ...ordered.filter((task) => task !== latest)] : ordered;
+}
+
+function otherLists(household: Household, today: Day): Snapshot['others'] {
+  const dueDays = new Map<string, Day[]>();
+  for (const task of household.tasks.values()) {
+    const day = task.listId !== household.settings.activeListId && dueFrom(rewound(task, today));
+    if (!day) continue;
+    if (!dueDays.has(task.listId)) dueDays.set(task.listId, []);
+    dueDays.get(task.listId)?.push(day);
+  }
+  return listsOldestFirst(household).flatMap(({ id, title }) => {
+    const days = dueDays.get(id);
+    const due = days && tallyOf(days, today, Math.floor(OTHER_DAYS / dueDays.size));
+    return due ? { title: shorten(title, OTHER_TITLE_UNITS), due } : [];
+  });
 }
 
 /** `ordered` is the active list as it stands today. There is no snapshot before onboarding. */
@@ -98,20 +82,10 @@ export function takeSnapshot(
   const list = lists.get(settings.activeListId);
   if (!list) return null;
 
-  const taken = new Set<Task>();
-  const items: Chore[] = [];
-  let bytes = 0;
-  for (const task of candidates(ordered, settings.sortMode, now.day)) {
-    const sized = sizedItemOf(task);
-    bytes += sized.bytes;
-    if (bytes > ITEM_BYTES) break;
-    taken.add(task);
-    items.push(sized.item);
-  }
-
-  return {
+  const head: Snapshot = {
     version: SNAPSHOT_FORMAT,
     updatedAt: now.at,
+    takenOn: now.day,
     listTitle: shorten(list.title, TITLE_UNITS),
     nameA: shorten(settings.nameA, TITLE_UNITS),
     nameB: shorten(settings.nameB, TITLE_UNITS),
@@ -121,7 +95,19 @@ export function takeSnapshot(
     opacity: settings.widgetOpacity,
     locale,
     acknowledged: lastAppliedTap(household),
-    items,
-    rest: countRest(ordered, taken),
+    items: [],
+    rest: { days: {}, until: null },
+    others: otherLists(household, now.day),
   };
+  const room = MOST_BYTES - bytesOf(head);
+  const whole = itemsThatFit(ordered, household, room);
+  if (whole.length === ordered.length) return { ...head, items: whole };
+
+  const tasks = latestTickFirst(ordered);
+  const items = itemsThatFit(tasks, household, room - REST.bytes);
+  const joinings = tasks
+    .slice(items.length)
+    .filter(({ repeat, tick }) => repeat || !tick)
+    .map(({ repeat, dueDate }) => (repeat && dueDate) ?? now.day);
+  return { ...head, items, rest: tallyOf(joinings, now.day, REST.days) };
 }

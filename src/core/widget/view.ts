@@ -1,7 +1,9 @@
 import { momentOf } from '../calendar';
 import type { Chore, Day, Instant } from '../model';
-import { countOpen, listOrder } from '../order';
-import { asOf, withDone } from '../repeats';
+import { bySection, listOrder } from '../order';
+import { asOf } from '../repeats';
+import { withDone } from '../ticking';
+import { countOn } from './tally';
 import { rowView, type RowView } from '../row-view';
 import { glanceWordsFor } from '../words/glance';
 import { rowsThatFit, widgetMetrics, type WidgetMetrics, type WidgetSize } from './layout';
@@ -47,12 +49,9 @@ export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Ch
     const chore = chores.get(tap.taskId);
     if (chore) chores.set(tap.taskId, withDone(chore, tap) ?? chore);
   }
-  return [...chores.values()].map((chore) => asOf(chore, day)).sort(listOrder(snapshot.sortMode));
-}
-
-function restOpenOn({ rest }: Snapshot, today: Day): number {
-  const back = Object.entries(rest.back).filter(([day]) => day <= today);
-  return back.reduce((sum, [, count]) => sum + count, rest.open);
+  return [...chores.values()]
+    .map((chore) => asOf(chore, day))
+    .sort(listOrder(snapshot.sortMode, day));
 }
 
 /** A widget with no list to show, which says why. */
@@ -81,14 +80,16 @@ export function widgetView(
 
   const metrics = widgetMetrics(snapshot.textSize, size);
   const now = momentOf(at);
-  const chores = choresOn(snapshot, taps, now.day);
-  const heldOpen = countOpen(chores);
-  const openCount = heldOpen + restOpenOn(snapshot, now.day);
-  const total = snapshot.hideCompleted
-    ? openCount
-    : chores.length + snapshot.rest.open + snapshot.rest.done;
-  // Done rows come after every open one, so they cannot follow where open ones are missing.
-  const available = snapshot.hideCompleted || heldOpen < openCount ? heldOpen : chores.length;
+  const { toDo, comingUp, done } = bySection(choresOn(snapshot, taps, now.day), now.day);
+  const rest = countOn(snapshot.rest, snapshot.takenOn, now.day);
+  if (rest === null) return messageView(strings.widget.openForMore, size);
+  const heldOpen = toDo.length;
+  const openCount = heldOpen + rest;
+  const ticked =
+    snapshot.hideCompleted || rest > 0 ? [] : [...done, ...comingUp.filter(({ tick }) => tick)];
+  const chores = [...toDo, ...ticked];
+  const total = openCount + ticked.length;
+  const available = chores.length;
 
   let message: string | null = null;
   if (openCount === 0) message = strings.widget.allDone;
@@ -103,7 +104,7 @@ export function widgetView(
     label: strings.widget.heading(snapshot.listTitle, openCount),
     message,
     rows: rows.map((chore) => rowView(chore, snapshot, now, snapshot.locale)),
-    more: total > rows.length ? strings.more(total - rows.length) : null,
+    more: openCount > rows.length ? strings.more(openCount - rows.length) : null,
     opacity: snapshot.opacity,
     metrics,
   };

@@ -1,15 +1,16 @@
 import type { Moment } from '../../core/calendar';
-import type { Locale, Task } from '../../core/model';
-import type { TaskEdit } from '../../core/task-edit';
+import type { Draft } from '../../core/draft';
+import type { Locale, Names, Task } from '../../core/model';
 
 /** What each section of the editor works on. */
 export interface DraftProps {
-  /** The task as it is saved. */
+  /** The task as it stands today. */
   current: Task;
-  draft: Task;
-  /** The task that saving would give: a repeat has its first day, for one. */
+  draft: Draft;
+  /** How it would stand once saved. The controls show this. */
   result: Task;
+  names: Names;
   now: Moment;
   locale: Locale;
-  change(edit: TaskEdit): void;
+  change(draft: Draft): void;
 }

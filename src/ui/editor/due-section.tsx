@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { END_OF_DAY, plusDays, type Moment } from '../../core/calendar';
-import { dayOfMonth } from '../../core/date-labels';
+import { ruleIn, startsRule } from '../../core/draft';
 import type { Day, Time } from '../../core/model';
 import { Choices } from '../parts/choices';
 import { Line, Section } from '../parts/section';
@@ -9,6 +9,7 @@ import { strings } from '../strings';
 import { useIsNarrow } from '../theme/theme';
 import { DateField } from './date-field';
 import type { DraftProps } from './draft';
+import { ReminderChoices } from './reminder-choices';
 
 const words = strings.editor;
 const PICK = 'pick';
@@ -20,33 +21,30 @@ function suggestedTime(day: Day | null, now: Moment): Time {
   return hour > 23 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:00`;
 }
 
+/** Whether this time is off the series' day, which the later ones could follow. */
+function couldMoveLater({ current, draft }: DraftProps): boolean {
+  const { repeat } = current;
+  if (!repeat || !ruleIn(draft, current) || startsRule(draft, current)) return false;
+  return repeat.rule.kind !== 'daily' && (draft.dueDate ?? current.dueDate) !== repeat.slot;
+}
+
 export function DueSection(props: DraftProps): ReactNode {
   const { current, draft, result, now, locale, change } = props;
   // Counts presses of "Pick date" in a row. Each makes a new field, which opens its picker.
   const [picks, setPicks] = useState(0);
-  const share = useIsNarrow() ? ('45%' as const) : undefined;
-  const { dueDate, repeat } = draft;
-  const { dueTime } = result;
+  const share = useIsNarrow() && !result.repeat ? ('45%' as const) : undefined;
+  const { dueDate, dueTime } = result;
   const tomorrow = plusDays(now.day, 1);
   const isPicked = dueDate !== null && (picks > 0 || ![now.day, tomorrow].includes(dueDate));
 
-  const setDate = (day: Day | null): void => {
-    if (day === null) change({ dueDate: null, dueTime: null, reminderOffsetMin: null });
-    // A monthly rule takes its day from the date only while it is being set up.
-    else if (repeat?.kind !== 'monthly' || current.repeat?.kind === 'monthly')
-      change({ dueDate: day });
-    else change({ dueDate: day, repeat: { ...repeat, dayOfMonth: dayOfMonth(day) } });
-  };
   const choose = (choice: Day | null): void => {
     setPicks(choice === PICK ? picks + 1 : 0);
-    if (choice !== PICK) setDate(choice);
-    else change({ dueDate: dueDate ?? result.dueDate ?? now.day });
+    if (choice === null) change({ dueDate: null, dueTime: null, reminderOffsetMin: null });
+    else if (choice !== PICK || !dueDate) change({ dueDate: choice === PICK ? now.day : choice });
   };
   const toggleTime = (isOn: boolean): void =>
     change(
-      isOn
-        ? { dueTime: suggestedTime(result.dueDate, now) }
-        : { dueTime: null, reminderOffsetMin: null },
+      isOn ? { dueTime: suggestedTime(dueDate, now) } : { dueTime: null, reminderOffsetMin: null },
     );
 
   return (
@@ -54,7 +52,7 @@ export function DueSection(props: DraftProps): ReactNode {
       <Choices
         label={words.due}
         choices={[
-          { value: null, label: words.none },
+          ...(ruleIn(draft, current) ? [] : [{ value: null, label: words.none }]),
           { value: now.day, label: strings.dates.today },
           { value: tomorrow, label: strings.dates.tomorrow },
           { value: PICK, label: words.pickDate },
@@ -68,17 +66,24 @@ export function DueSection(props: DraftProps): ReactNode {
             key={picks}
             kind="date"
             label={words.date}
-            value={dueDate === current.dueDate ? (result.dueDate ?? dueDate) : dueDate}
+            value={dueDate}
             locale={locale}
             opensAtOnce={picks > 0}
-            onChange={setDate}
+            onChange={(day) => change({ dueDate: day })}
           />
         </Line>
+      )}
+      {couldMoveLater(props) && (
+        <Toggle
+          label={words.moveLater}
+          value={draft.movesLater ?? false}
+          onChange={(movesLater) => change({ movesLater, dueDate: draft.dueDate ?? dueDate })}
+        />
       )}
       <Toggle
         label={words.time}
         value={dueTime !== null}
-        disabled={!dueDate && !repeat}
+        disabled={!dueDate}
         onChange={toggleTime}
       />
       {dueTime && (
@@ -92,6 +97,7 @@ export function DueSection(props: DraftProps): ReactNode {
           />
         </Line>
       )}
+      <ReminderChoices {...props} />
     </Section>
   );
 }

@@ -1,15 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useEngine } from '../shell/context';
+import { useTask } from '../shell/household';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { strings } from '../strings';
 import { TaskForm } from './task-form';
 
 function Editor({ id }: { id: string }): ReactNode {
-  const { household } = useEngine();
+  const stored = useTask(id);
   // Kept, so that the form stays up while it slides away after Delete.
-  const [opened] = useState(() => household.tasks.get(id));
-  return opened ? <TaskForm opened={opened} /> : <NotFoundScreen heading={strings.editor.gone} />;
+  const [opened] = useState(stored);
+  const task = stored ?? opened;
+  return task ? <TaskForm stored={task} /> : <NotFoundScreen heading={strings.editor.gone} />;
 }
 
 export function EditorScreen(): ReactNode {

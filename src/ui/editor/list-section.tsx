@@ -5,7 +5,7 @@ import { useEngineState } from '../shell/context';
 import { strings } from '../strings';
 import type { DraftProps } from './draft';
 
-export function ListSection({ draft, change }: DraftProps): ReactNode {
+export function ListSection({ result, change }: DraftProps): ReactNode {
   const lists = useEngineState((state) => state.lists);
   if (lists.length < 2) return null;
   return (
@@ -13,7 +13,7 @@ export function ListSection({ draft, change }: DraftProps): ReactNode {
       <Choices
         label={strings.editor.list}
         choices={lists.map(({ id, title }) => ({ value: id, label: title }))}
-        chosen={draft.listId}
+        chosen={result.listId}
         onChoose={(listId) => change({ listId })}
       />
     </Section>

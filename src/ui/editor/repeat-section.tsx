@@ -1,109 +1,102 @@
 import type { ReactNode } from 'react';
-import { dayLabel, dayOfMonth, weekdayName, weekdaysInOrder } from '../../core/date-labels';
-import { LIMITS, type Day, type Locale, type Repeat } from '../../core/model';
+import { dayLabel } from '../../core/date-labels';
+import { KINDS, ruleIn, type Kind } from '../../core/draft';
+import { LIMITS, type Locale, type Rule } from '../../core/model';
+import { assigneeLabel } from '../../core/people';
 import { describeRepeat } from '../../core/repeat-words';
-import { canTakeTurns, firstOutstandingDay } from '../../core/repeats';
-import { repeatProblem } from '../../core/task-edit';
+import { canTakeTurns, occurrences, repeats, type Occurrence } from '../../core/repeats';
+import { ruleProblem } from '../../core/task-edit';
 import { Choices } from '../parts/choices';
 import { Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
+import { Problem } from '../parts/type';
 import { strings } from '../strings';
 import { useIsNarrow } from '../theme/theme';
 import type { DraftProps } from './draft';
 import { Stepper } from './stepper';
+import { weekdayChoices, withWeekdayToggled } from './weekday-choices';
 
 const words = strings.editor;
 
-const KINDS = [
+const KIND_CHOICES = [
   { value: null, label: words.none },
-  ...(['daily', 'weekly', 'monthly'] as const).map((value) => ({
-    value,
-    label: words.kinds[value],
-  })),
+  ...KINDS.map((value) => ({ value, label: words.kinds[value] })),
 ];
 
-function newRepeat(kind: Repeat['kind'], from: Day): Repeat {
-  if (kind === 'weekly') return { kind, every: 1, weekdays: [] };
-  return kind === 'daily' ? { kind, every: 1 } : { kind, every: 1, dayOfMonth: dayOfMonth(from) };
-}
-
 interface RuleProps {
-  repeat: Repeat;
+  rule: Rule;
   locale: Locale;
-  onChange(repeat: Repeat): void;
+  onChange(rule: Rule): void;
 }
 
-function RuleControls({ repeat, locale, onChange }: RuleProps): ReactNode {
+function RuleControls({ rule, locale, onChange }: RuleProps): ReactNode {
   const share = useIsNarrow() ? '22%' : '10%';
   return (
     <>
-      {repeat.kind === 'weekly' && (
+      {rule.kind === 'weekly' && (
         <Choices
           label={words.weekdays}
-          choices={weekdaysInOrder(locale).map((value) => ({
-            value,
-            label: weekdayName(value, 'weekdayLetter', locale),
-            name: weekdayName(value, 'weekday', locale),
-            share,
-          }))}
-          chosen={repeat.weekdays}
-          onChoose={(day) => {
-            const others = repeat.weekdays.filter((other) => other !== day);
-            const weekdays = repeat.weekdays.includes(day) ? others : [...others, day].sort();
-            onChange({ ...repeat, weekdays });
-          }}
+          choices={weekdayChoices(locale).map((choice) => ({ ...choice, share }))}
+          chosen={rule.weekdays}
+          onChoose={(day) => onChange(withWeekdayToggled(rule, day))}
         />
       )}
-      {repeat.kind === 'monthly' && (
+      {rule.kind === 'monthly' && (
         <Stepper
           label={words.dayOfMonth}
-          value={repeat.dayOfMonth}
+          value={rule.dayOfMonth}
           max={31}
-          onChange={(day) => onChange({ ...repeat, dayOfMonth: day })}
+          onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth })}
         />
       )}
       <Stepper
-        label={words.interval(words.units[repeat.kind])}
-        value={repeat.every}
-        max={LIMITS.every[repeat.kind]}
-        onChange={(every) => onChange({ ...repeat, every })}
+        key={rule.kind}
+        label={words.intervals[rule.kind]}
+        value={rule.every}
+        max={LIMITS.every[rule.kind]}
+        onChange={(every) => onChange({ ...rule, every })}
       />
     </>
   );
 }
 
-function ruleInWords({ draft, result, now, locale }: DraftProps): string | null {
-  const next = firstOutstandingDay(result);
-  if (!draft.repeat || repeatProblem(draft) || !next) return null;
-  const rule = words.next(describeRepeat(draft.repeat, locale), dayLabel(next, now.day, locale));
-  return result.takeTurns ? `${rule} ${words.turnsHelp}` : rule;
+/** The rule, and its next two dates. */
+function sentenceFor({ draft, result, names, now, locale }: DraftProps): string | null {
+  if (!repeats(result) || ruleProblem(draft.rule)) return null;
+  const label = ({ day, assignee }: Occurrence): string => {
+    const when = dayLabel(day, now.day, locale);
+    const isTurn = result.repeat.takeTurns;
+    return isTurn ? words.dayFor(when, assigneeLabel(assignee, names, locale)) : when;
+  };
+  const [first, second] = occurrences(result, now.day);
+  const next = first && second && words.next(label(first), label(second));
+  return `${describeRepeat(result.repeat, locale)} ${next}`;
 }
 
-export function RepeatSection(props: DraftProps): ReactNode {
-  const { draft, now, locale, change } = props;
-  const { repeat } = draft;
+interface RepeatProps extends DraftProps {
+  kind: Kind | null;
+  chooseKind(kind: Kind | null): void;
+  wasRefused: boolean;
+}
+
+export function RepeatSection({ kind, chooseKind, wasRefused, ...props }: RepeatProps): ReactNode {
+  const { current, draft, result, locale, change } = props;
+  const rule = ruleIn(draft, current);
+  // Weeks run from the phone's first weekday as it is when the rule is made.
+  const changeRule = (next: Rule): void =>
+    change({ rule: next.kind === 'weekly' ? { ...next, weekStart: locale.firstWeekday } : next });
+  const lacksWeekdays = wasRefused && ruleProblem(rule) === 'noWeekdays';
   return (
-    <Section heading={words.repeat} note={ruleInWords(props)}>
-      <Choices
-        label={words.repeat}
-        choices={KINDS}
-        chosen={repeat?.kind ?? null}
-        onChoose={(kind) => {
-          if (kind === repeat?.kind) return;
-          change({ repeat: kind && newRepeat(kind, draft.dueDate ?? now.day) });
-        }}
-      />
-      {repeat && (
-        <RuleControls
-          repeat={repeat}
-          locale={locale}
-          onChange={(next) => change({ repeat: next })}
-        />
+    <Section heading={words.repeat} note={sentenceFor(props)}>
+      <Choices label={words.repeat} choices={KIND_CHOICES} chosen={kind} onChoose={chooseKind} />
+      <Problem text={lacksWeekdays ? strings.refusals.noWeekdays : null} />
+      {rule && kind !== 'yearly' && (
+        <RuleControls rule={rule} locale={locale} onChange={changeRule} />
       )}
-      {canTakeTurns(draft) && (
+      {rule && canTakeTurns(result.repeat?.whose ?? result.assignee) && (
         <Toggle
           label={words.takeTurns}
-          value={draft.takeTurns}
+          value={draft.takeTurns ?? current.repeat?.takeTurns ?? false}
           onChange={(takeTurns) => change({ takeTurns })}
         />
       )}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { wholeNumber } from '../../core/numerals';
 import { IconButton } from '../parts/button';
 import { Line } from '../parts/section';
 import { Problem } from '../parts/type';
@@ -38,7 +39,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
   const [typed, setTyped] = useState('');
   const isValid = !Number.isNaN(value);
   const type = (text: string): void => {
-    const number = /^\s*\d+\s*$/.test(text.normalize('NFKC')) ? Number(text.normalize('NFKC')) : 0;
+    const number = wholeNumber(text);
     setTyped(text);
     onChange(number >= 1 && number <= max ? number : NaN);
   };

@@ -1,89 +1,103 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
-import type { Assignee, Task } from '../../core/model';
-import { assigneeLabel } from '../../core/people';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { commandFor, drafted } from '../../core/draft';
+import { isSameJson } from '../../core/json';
+import type { Task } from '../../core/model';
+import type { Refusal } from '../../core/refusal';
 import { asOf } from '../../core/repeats';
-import { applyEdit, editedFields, repeatProblem, type TaskEdit } from '../../core/task-edit';
+import { stepsFor, type Step } from '../../core/steps';
+import { ruleProblem } from '../../core/task-edit';
 import { textProblem } from '../../core/text';
 import { Button } from '../parts/button';
-import { Choices } from '../parts/choices';
 import { Field } from '../parts/field';
 import { Page } from '../parts/page';
 import { Section } from '../parts/section';
-import { Problem } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { useAct, useNotify } from '../shell/notices';
 import { useNotificationAccess } from '../shell/notification-access';
+import { useStep } from '../shell/use-step';
 import { strings } from '../strings';
+import { AssigneeSection } from './assignee-section';
 import { DueSection } from './due-section';
 import { ListSection } from './list-section';
-import { ReminderSection } from './reminder-section';
 import { RepeatSection } from './repeat-section';
+import { StepButtons } from './step-buttons';
+import { useDraft } from './use-draft';
 import { useLeaving } from './use-leaving';
 
 const words = strings.editor;
-const ASSIGNEE_CHOICES: readonly Assignee[] = ['none', 'A', 'B', 'both'];
 
-const styles = StyleSheet.create({ save: { flexGrow: 1 }, problem: { width: '100%' } });
+const styles = StyleSheet.create({ form: { gap: 12 }, save: { flexGrow: 1 } });
 
-export function TaskForm({ opened }: { opened: Task }): ReactNode {
-  const engine = useEngine();
+export function TaskForm({ stored }: { stored: Task }): ReactNode {
+  const { dispatch } = useEngine();
   const act = useAct();
   const notify = useNotify();
+  const takeStep = useStep();
   const { askOnce } = useNotificationAccess();
-  const { settings, now, locale } = useEngineState((state) => state);
-  const [touched, setTouched] = useState<TaskEdit>({});
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const { settings, lists, now, locale } = useEngineState((state) => state);
+  const current = asOf(stored, now.day);
+  const { draft, kind, change, chooseKind } = useDraft(current, now.day, locale);
+  const [wasRefused, setRefused] = useState(false);
   const scroller = useRef<ScrollView>(null);
+  const form = useRef<View>(null);
+  const repeatSection = useRef<View>(null);
 
-  const taskId = opened.id;
-  // What has not been touched follows the task, through a widget tick or a midnight.
-  const current = asOf(engine.household.tasks.get(taskId) ?? opened, now.day);
-  const draft = { ...current, ...touched };
-  const edit = editedFields(current, draft);
-  const isEdited = Object.keys(edit).length > 0;
-  const titleProblem = textProblem('TaskTitle', draft.title);
-  const result = repeatProblem(draft) ? draft : applyEdit(current, edit, now.day);
-  const change = (changed: TaskEdit): void => {
-    setTouched((before) => ({ ...before, ...changed }));
-    setRefusal(null);
+  const saved = drafted(stored, draft, now.day);
+  const result = asOf(saved, now.day);
+  const isEdited = !isSameJson(saved, stored) || ruleProblem(draft.rule) !== null;
+  const command = commandFor(stored, draft, now.day);
+  const title = draft.title ?? current.title;
+
+  const show = (refusal: Refusal): void => {
+    const scrollTo = (y: number): void => scroller.current?.scrollTo({ y });
+    setRefused(true);
+    if (textProblem('TaskTitle', title)) scrollTo(0);
+    else if (!ruleProblem(draft.rule)) notify(strings.refusals[refusal]);
+    else if (form.current)
+      repeatSection.current?.measureLayout(form.current, (_x, y) => scrollTo(y));
   };
-
   const save = (): boolean => {
     if (!isEdited) return true;
-    const { refusal: cause } = engine.dispatch({ type: 'editTask', taskId, edit });
-    if (cause && titleProblem) scroller.current?.scrollTo({ y: 0 });
-    else if (cause) setRefusal(strings.refusals[cause]);
-    else if (result.reminderOffsetMin !== null) void askOnce();
-    return !cause;
+    const { refusal, undo } = dispatch(command);
+    if (refusal) {
+      show(refusal);
+      return false;
+    }
+    const newList = lists.find(({ id }) => id === result.listId && id !== current.listId);
+    if (newList) notify(strings.notices.moved(result.title, newList.title), undo);
+    if (result.reminderOffsetMin !== null) void askOnce();
+    return true;
   };
   const rescue = (): void => {
-    const { refusal: cause } = engine.dispatch({ type: 'editTask', taskId, edit });
-    const undo = { type: 'editTask', taskId, edit: editedFields(result, current) } as const;
-    if (cause) notify(strings.notices.notSavedOnLeaving(opened.title, strings.refusals[cause]));
-    else notify(strings.notices.savedOnLeaving(result.title), undo);
+    const { refusal, undo } = dispatch(command);
+    const { savedOnLeaving, notSavedOnLeaving } = strings.notices;
+    if (refusal) notify(notSavedOnLeaving(current.title, strings.refusals[refusal]));
+    else notify(savedOnLeaving(result.title), undo);
   };
   const { question, leave } = useLeaving(isEdited, save, rescue);
 
   const finish = (): void => void (save() && leave());
   const remove = (): void => {
-    act({ type: 'deleteTasks', taskIds: [taskId] }, () => strings.notices.deleted(opened.title));
+    act({ type: 'deleteTasks', taskIds: [current.id] }, () =>
+      strings.notices.deleted(current.title),
+    );
     leave();
   };
-  const skip = (): void => {
-    if (!result.dueDate || !save()) return;
-    act({ type: 'skip', taskId, day: result.dueDate }, () => strings.notices.skipped(result.title));
-    leave();
+  // Other edits are neither saved nor lost: the editor stays, with the date that the step gave.
+  const onTake = (step: Step): void => {
+    takeStep(step, current);
+    if (isEdited) change({ dueDate: undefined });
+    else leave();
   };
 
-  const sectionProps = { current, draft, result, now, locale, change };
+  const sectionProps = { current, draft, result, names: settings, now, locale, change };
   return (
     <Page
       heading={words.heading}
       scrollRef={scroller}
       footer={
         <>
-          <Problem text={refusal} style={styles.problem} />
           <Button kind="danger" label={strings.actions.delete} onPress={remove} />
           <Button
             kind="primary"
@@ -94,33 +108,24 @@ export function TaskForm({ opened }: { opened: Task }): ReactNode {
         </>
       }
     >
-      <Section>
-        <Field
-          label={words.title}
-          value={draft.title}
-          problem={titleProblem}
-          onChangeText={(title) => change({ title })}
-          onSubmit={finish}
-        />
-      </Section>
-      <Section heading={words.assignee}>
-        <Choices
-          label={words.assignee}
-          choices={ASSIGNEE_CHOICES.map((value) => ({
-            value,
-            label: value === 'none' ? words.none : assigneeLabel(value, settings, locale),
-          }))}
-          chosen={draft.assignee}
-          onChoose={(assignee) => change({ assignee })}
-        />
-      </Section>
-      <DueSection {...sectionProps} />
-      <ReminderSection {...sectionProps} />
-      <RepeatSection {...sectionProps} />
-      {current.repeat && draft.repeat && !result.tick && (
-        <Button kind="soft" label={words.skip} onPress={skip} />
-      )}
-      <ListSection {...sectionProps} />
+      <View ref={form} collapsable={false} style={styles.form}>
+        {current.dueDate && <StepButtons steps={stepsFor(current, now.day)} onTake={onTake} />}
+        <Section>
+          <Field
+            label={words.title}
+            value={title}
+            problem={textProblem('TaskTitle', title)}
+            onChangeText={(text) => change({ title: text })}
+            onSubmit={finish}
+          />
+        </Section>
+        <AssigneeSection {...sectionProps} />
+        <DueSection {...sectionProps} />
+        <View ref={repeatSection} collapsable={false}>
+          <RepeatSection {...sectionProps} {...{ kind, chooseKind, wasRefused }} />
+        </View>
+        <ListSection {...sectionProps} />
+      </View>
       {question}
     </Page>
   );

@@ -20,8 +20,9 @@ function useMenuItems(): () => MenuItem[] {
     const listId = settings.activeListId;
 
     const tidying: MenuItem[] = [];
-    if (rows.some((task) => task.tick)) {
-      const onPress = (): void => act({ type: 'untickAll', listId }, strings.notices.unticked);
+    if (rows.some((task) => task.tick && !task.repeat)) {
+      const onPress = (): void =>
+        act({ type: 'reopen', taskIds: rows.map(({ id }) => id) }, strings.notices.unticked);
       tidying.push({ label: words.untickAll, icon: 'undo', startsGroup: true, onPress });
     }
     if (rows.some((task) => task.tick && !task.repeat)) {

@@ -60,7 +60,7 @@ function DueLine({ view, reminds }: { view: RowView; reminds: boolean }): ReactN
       >
         {view.due}
       </Type>
-      {view.repeats && <Icon name="repeat" size={14} color={muted} />}
+      {view.rule && <Icon name="repeat" size={14} color={muted} />}
       {reminds && <Icon name="bell" size={14} color={muted} />}
     </View>
   );

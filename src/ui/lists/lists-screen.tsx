@@ -15,7 +15,7 @@ import { themed } from '../theme/theme';
 import { DeleteQuestion, RenameQuestion } from './list-questions';
 
 const words = strings.lists;
-const EMPTY: ListCounts = { open: 0, total: 0 };
+const EMPTY: ListCounts = { open: 0, due: 0, total: 0 };
 
 const useStyles = themed((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center' },

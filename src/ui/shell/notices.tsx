@@ -95,9 +95,9 @@ export function useAct(): Act {
   const notify = useNotify();
   return useCallback<Act>(
     (command, say) => {
-      const { refusal, undo, writes } = dispatch(command);
+      const { refusal, undo, taskIds } = dispatch(command);
       if (refusal) notify(strings.refusals[refusal]);
-      else if (say && writes.length > 0) notify(say(writes.length), undo);
+      else if (say && taskIds.length > 0) notify(say(taskIds.length), undo);
     },
     [dispatch, notify],
   );

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { at } from '../home';
+import { at, newTask } from '../home';
 import { IosExtension } from './ios-extension';
 import { NotificationCenter } from './notification-center';
 import { Runtime } from './runtime';
@@ -100,9 +100,8 @@ export class Phone {
 
   async add(title, edit = {}) {
     const listId = (await this.process(false).engine()).state.settings.activeListId;
-    const [{ id }] = (await this.dispatch({ type: 'addTasks', listId, tasks: [{ title }] })).writes;
-    await this.dispatch({ type: 'editTask', taskId: id, edit });
-    return id;
+    const tasks = [newTask(title, edit)];
+    return (await this.dispatch({ type: 'addTasks', listId, tasks })).taskIds[0];
   }
 
   /** Moves the clock. Android's midnight alarm goes off if a day has passed. */

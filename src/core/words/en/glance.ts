@@ -10,9 +10,19 @@ export const glance = {
     pair: (a: string, b: string): string => `${a} and ${b}`,
   },
   dates: { today: 'Today', tomorrow: 'Tomorrow', am: 'AM', pm: 'PM' },
+  rules: {
+    daily: (count: number): string => (count === 1 ? 'Daily' : `Every ${count} days`),
+    weekly: (count: number): string => (count === 1 ? 'Weekly' : `Every ${count} weeks`),
+    monthly: (count: number): string => (count === 1 ? 'Monthly' : `Every ${count} months`),
+    yearly: 'Yearly',
+    mondayToFriday: 'Weekdays',
+    onDays: (days: readonly string[]): string => days.join(', '),
+    inTurns: (rule: string): string => `${rule} · turns`,
+  },
   row: {
     overdue: 'overdue',
-    repeats: 'repeats',
+    next: (day: string): string => `Next: ${day}`,
+    nextFor: (day: string, whose: string): string => `Next: ${day}, ${whose}`,
     /** Ends with the badges' letters, so that voice control answers to what is on the screen. */
     assign: (title: string, whose: string, initials: string): string =>
       `Assign ${title}, now ${whose}${initials && ` (${initials})`}`,
