@@ -43,16 +43,23 @@ interface PageProps {
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
+  onBack?(): void;
   children: ReactNode;
 }
 
 /** A screen that the list leads to. */
-export function Page({ heading, footer, scrollRef, children }: PageProps): ReactNode {
+export function Page({
+  heading,
+  footer,
+  scrollRef,
+  onBack = goBack,
+  children,
+}: PageProps): ReactNode {
   const styles = useStyles();
   return (
     <Screen>
       <View style={styles.header}>
-        <IconButton icon="chevron-left" label={strings.actions.back} onPress={goBack} />
+        <IconButton icon="chevron-left" label={strings.actions.back} onPress={onBack} />
         <Type variant="title" role="heading" aria-level={1} style={styles.heading}>
           {heading}
         </Type>

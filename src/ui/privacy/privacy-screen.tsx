@@ -15,9 +15,9 @@ const styles = StyleSheet.create({
   paragraph: { paddingHorizontal: 6, paddingVertical: 2 },
 });
 
-export function PrivacyScreen(): ReactNode {
+export function PrivacyScreen({ onBack }: { onBack?(): void }): ReactNode {
   return (
-    <Page heading={words.heading}>
+    <Page heading={words.heading} onBack={onBack}>
       <Type style={styles.summary}>{words.summary}</Type>
       {words.parts.map(({ heading, paragraphs }) => (
         <Section key={heading} heading={heading}>

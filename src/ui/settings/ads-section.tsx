@@ -40,7 +40,7 @@ export function AdsSection(): ReactNode {
           onChange={(isOn) => choose(isOn ? 'granted' : 'denied')}
         />
       )}
-      <Button kind="soft" label={strings.privacy.heading} onPress={() => router.push('/privacy')} />
+      <Button label={strings.privacy.heading} onPress={() => router.push('/privacy')} />
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import { Slot, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import type { Device } from '../../engine/device';
+import type { Device, WidgetPage } from '../../engine/device';
+import { PrivacyScreen } from '../privacy/privacy-screen';
 import { DeviceContext } from './context';
 import { EngineGate } from './engine-gate';
 import { Frame } from './frame';
@@ -12,21 +13,20 @@ const HOME = (
   </EngineGate>
 );
 
-/** Whether a browser is on a page that needs no household, and so neither database nor onboarding. */
-function useStandsAlone(isBrowser: boolean): boolean {
-  const page = useSegments()[0];
-  // A store links to the privacy policy. Reached from Settings, it is a screen like the others.
-  const [cameForPolicy, setCameForPolicy] = useState(page === 'privacy');
-  if (cameForPolicy && page !== 'privacy') setCameForPolicy(false);
-  // The widget's page stands for a home screen with the app closed.
-  return isBrowser && (page === 'widget' || cameForPolicy);
+/** Two of the browser's pages need no household, and so neither the database nor onboarding. */
+function BrowserPages({ openApp }: Pick<WidgetPage, 'openApp'>): ReactNode {
+  const [page] = useSegments();
+  // A store links to the policy. Reached from Settings, it is a screen like the others.
+  const [cameForPolicy] = useState(page === 'privacy');
+  if (cameForPolicy) return <PrivacyScreen onBack={() => openApp('/')} />;
+  return page === 'widget' ? <Slot /> : HOME;
 }
 
 export function Shell({ device }: { device: Device }): ReactNode {
-  const standsAlone = useStandsAlone(device.widgetPage !== null);
+  const { widgetPage } = device;
   return (
     <DeviceContext value={device}>
-      <Frame>{standsAlone ? <Slot /> : HOME}</Frame>
+      <Frame>{widgetPage ? <BrowserPages openApp={widgetPage.openApp} /> : HOME}</Frame>
     </DeviceContext>
   );
 }
