@@ -1,5 +1,6 @@
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { LIMITS } from './model';
+import { wholeNumber } from './numerals';
 import type { Refusal } from './refusal';
 
 export const LINE_BREAK = /[\n\v\f\r\u0085\u2028\u2029]/;
@@ -11,10 +12,32 @@ const BLANK = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
 /** No real grapheme is this long, but stacked accents can make one of any length. */
 const LONGEST_GRAPHEME = 32;
 
+/** The most that a field holds, and that one paste may have, in UTF-16 units. */
+export const MOST_TEXT = { field: 10_000, paste: 200_000 } as const;
+
 /** One line as it was typed: trimmed, less control characters. */
 export function cleanText(text: string): string {
   const cleaned = text.replace(SPACES, ' ').replace(CONTROLS, '').trim();
   return BLANK.test(cleaned) ? '' : cleaned;
+}
+
+/** The form in which texts are compared: case, spacing and the spelling of accents aside. */
+export function fold(text: string): string {
+  // Normalising a stack of accents takes the square of its height.
+  const lowStacks = text.replace(/(\p{M}{8})\p{M}+/gu, '$1');
+  return lowStacks
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Writes the digits of any script as 0 to 9. */
+export function plainDigits(text: string): string {
+  return text.replace(/[^\P{Nd}0-9]/gu, (digit) => String(wholeNumber(digit)));
 }
 
 export function firstGraphemes(text: string, count: number): string[] {

@@ -1,94 +1,132 @@
-import type { NewTask } from '../commands/command';
-import { LIMITS, type Locale, type Names } from '../model';
-import { wordsFor } from '../words/catalogue';
-import { cleanText, LINE_BREAK, textProblem } from '../text';
-import { detailsReader, DONE_BOX, OPEN_BOX } from './line-details';
+import { LIMITS, type Chore, type ChoreList } from '../model';
+import { cleanText, MOST_TEXT, textProblem } from '../text';
+import { frameOf, type FramePart } from './frame';
+import { detailsReader, titleAlone, type Details, type ShareContext } from './line-details';
+import { readLines, splitLines, unmark, type Line } from './lines';
+import { matcher, tickedNamesake, type Match } from './match';
+import type { Outcome, Proposal } from './outcome';
+import { ticksOf } from './reply-ticks';
 
-const LINE = new RegExp(LINE_BREAK.source.replace('[', '[^') + '+', 'g');
+/** An item may come with a stamp above it and a rule below. */
+const MOST_ROWS = LIMITS.pastedLines * 3;
 
-/** WhatsApp puts "[06/01/2027, 10:15] Sam: " before each of several copied messages. */
-const CHAT_STAMP =
-  /^(?:\[(?=[^\]]*\d[:.]\d\d)[\d\s/.,:-]*(?:[ap]\.?m\.?)?[\d\s/.,-]*\]|[\d/.]+, \d+:\d\d(?:\s?[ap]m)? -) [^:]{1,40}: /i;
-const BULLET =
-  /^(?:[•◦▪▫■●○‣⁃∙·➢►▸◆\uf0a7\uf0b7]\ufe0f?|[-–—*+>](?=\s|$)|[-–](?=\p{L})|\(?\d{1,3}[.)](?=\s|$)|\d{1,3}[.)](?=\p{L}{2})|\d\ufe0f?\u20e3)\s*/u;
-const BOX = /^(?:(\[[x✓]\]|[☑☒✓✔✅])|\[ ?\]|[☐□◻⬜🔲])[\ufe0e\ufe0f]?\s*/iu;
-/** Markdown's headings and rules, which give a list its shape but are not on it. */
-const LAYOUT = /^(?:#{1,6}\s.*|[-_*=\s]{3,})$/;
-const LONGEST_LINE = 5000;
-const FENCED_TITLE = /\u2068(.*?)\u2069/;
-
-export interface PastedList {
-  tasks: NewTask[];
-  /** The lines that were too long, as they were pasted. */
-  handedBack: string[];
-  /** The first line, where it was the title of a checklist. */
-  heading: string | null;
+export interface PasteContext extends ShareContext {
+  /** The active list as it stands today. */
+  rows: readonly Chore[];
+  lists: readonly ChoreList[];
+  listId: string;
 }
 
-function bareLine(line: string): string {
-  // Word marks its second level with the letter o and a tab.
-  return cleanText(line.replace(/^o\t/, ''))
-    .replace(/^[\u200e\u200f]+/, '')
-    .replace(CHAT_STAMP, '');
+export interface Paste {
+  proposals: Proposal[];
+  /** The title of the list that it was shared from, where that is another of this phone's. */
+  otherList: string | null;
 }
 
-function stripMarks(line: string): { text: string; done: boolean; boxed: boolean } {
-  // Two bullets at most: a list inside a quotation has two.
-  const unbulleted = line.replace(BULLET, '').replace(BULLET, '');
-  const box = BOX.exec(unbulleted);
-  return { text: unbulleted.slice(box?.[0].length ?? 0), done: !!box?.[1], boxed: box !== null };
+export type PasteRefusal = 'tooManyLines' | 'tooManyLongLines';
+
+interface ReadLine extends Line {
+  details: Details;
+  match: Match | null;
+  /** What it is, where it is not an item. */
+  frame: FramePart | null;
 }
 
-/** Whether a heading would be taken for an item of the list under it. */
-export function looksLikeItem(line: string): boolean {
-  return stripMarks(line).text !== line;
+/** The outcome of adding a line just as it is. */
+export function asWritten({ written, done }: Pick<Proposal, 'written' | 'done'>): Outcome {
+  if (textProblem('TaskTitle', written)) return { kind: 'handBack' };
+  return { kind: 'add', task: { title: written, done } };
 }
 
-export function startsWithOurBox(line: string): boolean {
-  return line.startsWith(OPEN_BOX) || line.startsWith(DONE_BOX);
+/** Whether a line becomes a task with every word in place, so that there is nothing to review. */
+export function isCertain({ written, stranger, outcome }: Proposal): boolean {
+  return outcome.kind === 'add' && outcome.task.title === written && !stranger;
 }
 
-/** Reads several lines as tasks, whichever app spelt them. */
-export function readPastedList(
-  text: string,
-  names: Names,
-  locale: Locale,
-): PastedList | { refusal: string } {
-  const lines: { raw: string; bare: string }[] = [];
-  const refusal = wordsFor(locale).paste.tooManyLines(LIMITS.pastedLines);
-  for (const [raw] of text.matchAll(LINE)) {
-    // Cut, so that the patterns stay quick. Such a line is handed back whole.
-    const bare = bareLine(raw.trim().slice(0, LONGEST_LINE));
-    if (bare === '' || LAYOUT.test(bare)) continue;
-    if (lines.push({ raw, bare }) > LIMITS.pastedLines + 1) return { refusal };
-  }
+function asNew(line: ReadLine): Outcome {
+  const { title, assignee, dueDate, dueTime } = line.details;
+  const done = line.done || line.details.done;
+  if (textProblem('TaskTitle', title)) return { kind: 'handBack' };
+  return { kind: 'add', task: { title, assignee, dueDate, dueTime, done } };
+}
 
-  const marked = lines.map((line) => ({ ...line, ...stripMarks(line.bare) }));
-  const [first, ...others] = marked;
-  const isPlain = first?.text === first?.bare || first?.raw.startsWith('\u2068');
-  const hasHeading = isPlain && others.length > 0 && others.every((l) => l.boxed);
-  const items = hasHeading ? others : marked;
-  if (items.length > LIMITS.pastedLines) return { refusal };
+const isLabelled = ({ assignee, dueDate }: Details): boolean => assignee !== 'none' || !!dueDate;
 
-  const readDetails = detailsReader(names, locale);
-  const list: PastedList = {
-    tasks: [],
-    handedBack: [],
-    heading: (hasHeading && first?.bare) || null,
-  };
-  for (const { raw, bare, text: rest, done } of items) {
-    let task: NewTask = { title: rest, assignee: 'none', done };
-    if (startsWithOurBox(bare)) {
-      const fenced = cleanText(FENCED_TITLE.exec(raw.slice(0, LONGEST_LINE))?.[1] ?? '');
-      const isTitleFenced = fenced !== '' && rest.startsWith(fenced) && /[☐☑]\W?\s\u2068/.test(raw);
-      task = isTitleFenced
-        ? { ...readDetails(`…${rest.slice(fenced.length)}`), title: fenced, done }
-        : { ...readDetails(rest), done };
+/** Whether one line, arriving whole, was copied from a list. A number alone is no sign of that. */
+export function isListItem(text: string, context: ShareContext): boolean {
+  if (text.length > MOST_TEXT.field) return false;
+  const [line] = readLines([text], context.names);
+  if (!line || line.isHeading) return false;
+  const isNumbered = line.mark === 'bullet' && unmark(text.trim()).mark === null;
+  return (
+    (line.written !== cleanText(text) && !isNumbered) || detailsReader(context)(line.text).done
+  );
+}
+
+/** What was in the field before a paste is a task of its own, and nothing in it is a mark. */
+function typedProposals(typed: string, rows: readonly Chore[]): Proposal[] {
+  const written = cleanText(typed);
+  if (written === '') return [];
+  const line = { written, title: written, done: false, stranger: null };
+  const ticked = tickedNamesake(rows, written);
+  return [{ ...line, outcome: ticked ? { kind: 'reopen', taskId: ticked.id } : asWritten(line) }];
+}
+
+/** Works out what each line of pasted text would do to the list. It changes nothing. */
+export function readPaste(text: string, context: PasteContext, typed = ''): Paste | PasteRefusal {
+  const texts = splitLines(text);
+  if (texts.filter((line) => line.trim() !== '').length > MOST_ROWS) return 'tooManyLines';
+  const bare = readLines(texts, context.names);
+  const { frames, otherList } = frameOf(bare, context.names, context.lists, context.listId);
+  const items = bare.filter((line) => !line.isHeading && !frames.has(line));
+  if (items.length > LIMITS.pastedLines) return 'tooManyLines';
+
+  const read = detailsReader(context);
+  const matchOf = matcher(context.rows, context.today, read);
+  const lines = bare.map((line): ReadLine => {
+    const details = read(line.text);
+    const found = frames.has(line) ? null : matchOf(line, details);
+    // A heading may have a task's title, but nobody marks one done.
+    const match = line.isHeading && !found?.details.done ? null : found;
+    const frame = frames.get(line) ?? (line.isHeading && !match ? 'heading' : null);
+    // Only a checklist has labels. Anywhere else "T-shirt (S)" is a size.
+    const hasLabels = line.mark === 'box' || details.done;
+    const own = hasLabels ? details : titleAlone(cleanText(line.text));
+    return { ...line, frame, match, details: match?.details ?? own };
+  });
+
+  const isOurs = frames.size > 0 || lines.some((line) => line.mark && isLabelled(line.details));
+  const ticks = ticksOf(
+    lines.flatMap(({ match, done, details }) => (match && (done || details.done) ? match : [])),
+    context.today,
+  );
+  const outcomeOf = (line: ReadLine): Outcome => {
+    const { match, frame } = line;
+    if (match) {
+      const reopens = !isOurs && match.task.tick && !match.task.repeat;
+      return (
+        ticks.get(match) ??
+        (reopens ? { kind: 'reopen', taskId: match.task.id } : { kind: 'alreadyThere' })
+      );
     }
-    if (cleanText(task.title) === '') continue;
-    if (raw.trim().length > LONGEST_LINE || textProblem('TaskTitle', task.title))
-      list.handedBack.push(raw);
-    else list.tasks.push(task);
-  }
-  return list;
+    const isRemark = isOurs && !line.mark && !line.details.done;
+    const aside = frame ?? (isRemark && 'remark');
+    // What is left out must be short enough to be kept instead.
+    return aside && asWritten(line).kind === 'add' ? { kind: aside } : asNew(line);
+  };
+
+  const pasted = lines.map((line): Proposal => {
+    const { written, done, details } = line;
+    return {
+      written,
+      done,
+      title: details.title,
+      stranger: details.stranger,
+      outcome: outcomeOf(line),
+    };
+  });
+  const proposals = [...typedProposals(typed, context.rows), ...pasted];
+  const long = proposals.filter(({ outcome }) => outcome.kind === 'handBack');
+  const size = long.reduce((sum, { written }) => sum + written.length + 1, 0);
+  return size > MOST_TEXT.field ? 'tooManyLongLines' : { proposals, otherList };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Refusal } from '../../core/refusal';
 import { strings } from '../strings';
@@ -36,6 +36,9 @@ interface FieldProps extends WrappingInputProps {
 
 export function Field({ label, problem, children, ...props }: FieldProps): ReactNode {
   const styles = useStyles();
+  // It stands until the text next changes.
+  const [overflow, setOverflow] = useState<{ why: string; value?: string } | null>(null);
+  if (overflow && overflow.value !== props.value) setOverflow(null);
   return (
     <View style={styles.field}>
       <Type variant="captionStrong" tone="muted" aria-hidden style={styles.aside}>
@@ -46,12 +49,16 @@ export function Field({ label, problem, children, ...props }: FieldProps): React
           enterKeyHint="done"
           {...props}
           aria-label={label}
+          onOverflow={(why) => setOverflow({ why, value: props.value })}
           cursorColor={usePalette().accent}
           style={[styles.input, problem !== null && styles.refused]}
         />
         {children}
       </View>
-      <Problem text={problem && strings.refusals[problem]} style={styles.aside} />
+      <Problem
+        text={overflow?.why ?? (problem && strings.refusals[problem])}
+        style={styles.aside}
+      />
     </View>
   );
 }

@@ -1,0 +1,133 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { tallyOf } from '../../core/sharing/accept';
+import { choicesFor, type ChoiceName } from '../../core/sharing/choices';
+import type { ShareContext } from '../../core/sharing/line-details';
+import type { Proposal } from '../../core/sharing/outcome';
+import type { Paste } from '../../core/sharing/paste';
+import { Button } from '../parts/button';
+import { Screen } from '../parts/page';
+import { Problem, Type } from '../parts/type';
+import { strings } from '../strings';
+import { GUTTER, themed } from '../theme/theme';
+import { toComeWords } from './outcome-words';
+import { ReviewRow } from './review-row';
+
+const words = strings.review;
+
+const useStyles = themed((palette) => ({
+  sheet: { flex: 1, backgroundColor: palette.ground },
+  top: { paddingHorizontal: GUTTER + 4, paddingTop: 20, paddingBottom: 14, gap: 4 },
+  lines: { paddingBottom: GUTTER },
+  footer: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+    gap: 8,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+  centred: { textAlign: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  confirm: { flexGrow: 1 },
+}));
+
+interface ReviewProps extends Paste {
+  context: ShareContext;
+  /** Returns why it was refused, if it was. */
+  onConfirm(chosen: readonly Proposal[]): string | null;
+  onCancel(): void;
+}
+
+/** Shows each pasted line with what will become of it. Nothing changes until it is confirmed. */
+export function Review({
+  proposals,
+  otherList,
+  context,
+  onConfirm,
+  onCancel,
+}: ReviewProps): ReactNode {
+  const styles = useStyles();
+  const [choices, setChoices] = useState<Record<number, ChoiceName>>({});
+  const [open, setOpen] = useState<number | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  const chosen = useMemo(
+    () =>
+      proposals.map((proposal, index) => {
+        const choice = choices[index];
+        return (choice && choicesFor(proposal).get(choice)) ?? proposal;
+      }),
+    [proposals, choices],
+  );
+  const onToggle = useCallback(
+    (index: number) => setOpen((was) => (was === index ? null : index)),
+    [],
+  );
+  const onChoose = useCallback(
+    (index: number, choice: ChoiceName) => setChoices((others) => ({ ...others, [index]: choice })),
+    [],
+  );
+
+  const top = (
+    <View style={styles.top}>
+      <Type variant="title" role="heading" aria-level={1}>
+        {words.heading}
+      </Type>
+      <Type variant="note" tone="muted">
+        {words.hint}
+      </Type>
+      <Problem text={otherList && words.otherList(otherList)} />
+    </View>
+  );
+  return (
+    <Modal
+      presentationStyle="pageSheet"
+      allowSwipeDismissal
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={words.heading}
+      onRequestClose={onCancel}
+    >
+      {/* A modal is a window of its own, with its own insets. */}
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.sheet}>
+          <Screen>
+            <FlashList
+              data={proposals}
+              ListHeaderComponent={top}
+              contentContainerStyle={styles.lines}
+              renderItem={({ item, index }) => (
+                <ReviewRow
+                  index={index}
+                  proposed={item}
+                  choice={choices[index]}
+                  context={context}
+                  isLast={index === proposals.length - 1}
+                  isOpen={index === open}
+                  onToggle={onToggle}
+                  onChoose={onChoose}
+                />
+              )}
+            />
+            <View style={styles.footer}>
+              <Type variant="note" tone="muted" aria-live="polite" style={styles.centred}>
+                {toComeWords(tallyOf(chosen))}
+              </Type>
+              <Problem text={problem} style={styles.centred} />
+              <View style={styles.buttons}>
+                <Button label={strings.actions.cancel} onPress={onCancel} />
+                <Button
+                  kind="primary"
+                  label={words.confirm}
+                  onPress={() => setProblem(onConfirm(chosen))}
+                  style={styles.confirm}
+                />
+              </View>
+            </View>
+          </Screen>
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
