@@ -1,4 +1,5 @@
 import type { ReactNode, Ref } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Touch } from './touch';
 import { RADIUS, TARGET, themed, usePalette } from '../theme/theme';
@@ -22,6 +23,7 @@ const useStyles = themed((palette) => ({
   plain: {},
   danger: {},
   label: { textAlign: 'center', flexShrink: 1 },
+  unseen: { opacity: 0 },
   square: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.35 },
 }));
@@ -33,17 +35,27 @@ interface ButtonProps {
   /** For screen readers, where the label alone would not say enough. */
   name?: string;
   kind?: keyof typeof TONES;
+  /** Puts a spinner in place of the label, at the same width. */
+  busy?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, name, kind = 'plain', ...props }: ButtonProps): ReactNode {
+export function Button({ label, name, kind = 'plain', busy, ...props }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const color = usePalette()[TONES[kind]];
   return (
-    <Touch {...props} aria-label={name} style={[styles.button, styles[kind], props.style]}>
-      <Type variant="strong" tone={TONES[kind]} style={styles.label}>
+    <Touch
+      {...props}
+      once
+      aria-label={name}
+      aria-busy={busy}
+      style={[styles.button, styles[kind], props.style]}
+    >
+      <Type variant="strong" tone={TONES[kind]} style={[styles.label, busy && styles.unseen]}>
         {label}
       </Type>
+      {busy && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
     </Touch>
   );
 }

@@ -22,7 +22,7 @@ const useStyles = themed((palette) => ({
     borderWidth: 1,
     borderColor: palette.line,
     color: palette.ink,
-    backgroundColor: palette.ground,
+    backgroundColor: palette.control,
   },
   refused: { borderColor: palette.overdue },
 }));

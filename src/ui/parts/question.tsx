@@ -1,16 +1,26 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { strings } from '../strings';
+import { themed } from '../theme/theme';
 import { Button } from './button';
 import { Type } from './type';
 
-const styles = StyleSheet.create({
+const useStyles = themed((palette) => ({
   fill: { flex: 1 },
-  dialog: { borderRadius: 20, width: '92%', maxWidth: 400, maxHeight: '90%', alignSelf: 'center' },
+  dialog: {
+    borderRadius: 20,
+    width: '92%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.raised,
+  },
   content: { paddingHorizontal: 20, paddingBottom: 12, gap: 12 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
-});
+}));
 
 interface QuestionProps {
   heading: string;
@@ -22,6 +32,7 @@ interface QuestionProps {
 
 /** A dialog, shown for as long as it is mounted. The Modal keeps keyboard focus inside it. */
 export function Question({ heading, answers, onDismiss, children }: QuestionProps): ReactNode {
+  const styles = useStyles();
   return (
     <Modal
       transparent

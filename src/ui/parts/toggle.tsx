@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TARGET } from '../theme/theme';
+import { Switch, type SwitchProps } from './switch';
 import { Touch } from './touch';
-import { TARGET, themed } from '../theme/theme';
 import { Type } from './type';
 
-const useStyles = themed((palette) => ({
+const styles = StyleSheet.create({
   line: {
     minHeight: TARGET,
     paddingHorizontal: 6,
@@ -13,31 +14,12 @@ const useStyles = themed((palette) => ({
     gap: 8,
   },
   label: { flex: 1 },
-  track: {
-    width: 50,
-    height: 30,
-    padding: 4,
-    borderRadius: 15,
-    borderWidth: 1.5,
-    borderColor: palette.muted,
-    justifyContent: 'center',
-  },
-  trackOn: { backgroundColor: palette.accent, borderColor: palette.accent, alignItems: 'flex-end' },
-  thumb: { width: 20, height: 20, borderRadius: 10, backgroundColor: palette.muted },
-  thumbOn: { backgroundColor: palette.onAccent },
   disabled: { opacity: 0.45 },
-}));
-
-interface ToggleProps {
-  label: string;
-  value: boolean;
-  disabled?: boolean;
-  onChange(value: boolean): void;
-}
+});
 
 /** A switch whose whole line is its target. */
-export function Toggle({ label, value, disabled, onChange }: ToggleProps): ReactNode {
-  const styles = useStyles();
+export function Toggle({ label, ...props }: SwitchProps & { label: string }): ReactNode {
+  const { value, disabled, onChange } = props;
   return (
     <Touch
       role="switch"
@@ -48,8 +30,8 @@ export function Toggle({ label, value, disabled, onChange }: ToggleProps): React
       style={[styles.line, disabled && styles.disabled]}
     >
       <Type style={styles.label}>{label}</Type>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
+      <View aria-hidden>
+        <Switch {...props} />
       </View>
     </Touch>
   );

@@ -9,6 +9,7 @@ const useTones = themed((palette) => ({
   muted: { color: palette.muted },
   accent: { color: palette.accent },
   onAccent: { color: palette.onAccent },
+  onHero: { color: palette.onHero },
   overdue: { color: palette.overdue },
 }));
 
