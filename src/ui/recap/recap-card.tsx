@@ -1,18 +1,14 @@
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { formatDay } from '../../core/date-labels';
-import type { Locale, Names } from '../../core/model';
 import { badgesOf } from '../../core/people';
-import type { Recap } from '../../core/recap';
 import { Badges } from '../parts/badges';
-import { Icon } from '../parts/icon';
 import { Type } from '../parts/type';
 import { strings } from '../strings';
 import { themed, usePalette } from '../theme/theme';
 import { DayBars, shareColor } from './day-bars';
-
-/** The card keeps to a height that makes a good picture, and that iOS can capture. */
-export const TITLES_ON_CARD = 12;
+import { DoneTitles } from './done-titles';
+import type { RecapView } from './use-recap';
 
 const words = strings.recap;
 
@@ -20,48 +16,48 @@ const useStyles = themed((palette) => ({
   // The picture needs an opaque ground behind the card's round corners.
   picture: { margin: -12, padding: 12, marginTop: -4, backgroundColor: palette.ground },
   card: { borderRadius: 20, overflow: 'hidden', backgroundColor: palette.raised },
-  head: { padding: 20, gap: 2, backgroundColor: palette.accent },
+  head: { padding: 20, gap: 2, backgroundColor: palette.hero },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   part: { marginHorizontal: 20, paddingVertical: 16, gap: 10 },
   ruled: { borderTopWidth: 1, borderColor: palette.line },
+  titles: { paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   person: { gap: 6 },
-  track: { borderRadius: 3, backgroundColor: palette.ground },
+  track: { borderRadius: 3, backgroundColor: palette.control },
   share: { height: 6, borderRadius: 3 },
-  grow: { flex: 1, textAlign: 'left' },
+  grow: { flex: 1, minWidth: 0, textAlign: 'left' },
 }));
 
-interface RecapCardProps {
-  recap: Recap;
-  names: Names;
-  locale: Locale;
+interface RecapCardProps extends RecapView {
+  /** Whether its picture is being taken. */
+  isPosing: boolean;
   ref: Ref<View>;
 }
 
-export function RecapCard({ recap, names, locale, ref }: RecapCardProps): ReactNode {
+export function RecapCard({ recap, names, locale, isPosing, ref }: RecapCardProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { total, rows, days, titles } = recap;
-  const span = [days[0], days[days.length - 1]]
-    .map((bar) => bar && formatDay(bar.day, 'dayAndMonth', locale.tag))
-    .join(' – ');
+  const dates = days.map(({ day }) => formatDay(day, 'dayAndMonth', locale.tag));
 
   return (
     <View ref={ref} testID="recap-card" collapsable={false} style={styles.picture}>
       <View style={styles.card}>
         <View style={styles.head}>
-          <Type variant="label" tone="onAccent">{`${words.span} · ${span}`}</Type>
+          <Type variant="label" tone="onHero">
+            {words.span(dates[0] ?? '', dates[dates.length - 1] ?? '')}
+          </Type>
           <View style={styles.total}>
-            <Type variant="figure" tone="onAccent" maxFontSizeMultiplier={1.3}>
+            <Type variant="figure" tone="onHero" maxFontSizeMultiplier={1.3}>
               {total}
             </Type>
-            <Type variant="title" tone="onAccent">
+            <Type variant="title" tone="onHero">
               {words.done(total)}
             </Type>
           </View>
         </View>
         <View style={styles.part}>
-          <DayBars days={days} locale={locale} />
+          <DayBars recap={recap} locale={locale} />
         </View>
         <View style={[styles.part, styles.ruled]}>
           {rows.map(({ assignee, label, count }) => (
@@ -87,20 +83,8 @@ export function RecapCard({ recap, names, locale, ref }: RecapCardProps): ReactN
             </View>
           ))}
         </View>
-        <View style={[styles.part, styles.ruled]}>
-          {titles.slice(0, TITLES_ON_CARD).map((title, index) => (
-            <View key={index} style={styles.line}>
-              <Icon name="check" size={16} weight={2.6} color={palette.accent} />
-              <Type variant="note" style={styles.grow}>
-                {title}
-              </Type>
-            </View>
-          ))}
-          {titles.length > TITLES_ON_CARD && (
-            <Type variant="label" tone="muted">
-              {strings.more(titles.length - TITLES_ON_CARD)}
-            </Type>
-          )}
+        <View style={[styles.part, styles.ruled, styles.titles]}>
+          <DoneTitles titles={titles} names={names} locale={locale} isPosing={isPosing} />
         </View>
       </View>
     </View>

@@ -1,30 +1,23 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, type View } from 'react-native';
-import { recapOf, recapText } from '../../core/recap';
+import { recapText } from '../../core/recap';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
 import { Page } from '../parts/page';
-import { Section } from '../parts/section';
-import { Type } from '../parts/type';
-import { useEngine, useEngineState } from '../shell/context';
 import { useShare } from '../shell/use-share';
 import { strings } from '../strings';
-import { RecapCard, TITLES_ON_CARD } from './recap-card';
+import { RecapCard } from './recap-card';
+import { useRecap } from './use-recap';
 
 const words = strings.recap;
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 }, rest: { padding: 8 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export function RecapScreen(): ReactNode {
-  const engine = useEngine();
   const share = useShare();
-  const state = useEngineState((all) => all);
-  const recap = useMemo(
-    () => recapOf(engine.household.events.values(), state.settings, state.now.at, state.locale),
-    [engine, state],
-  );
+  const { recap, names, locale } = useRecap();
   const card = useRef<View>(null);
-  const [showsAll, setShowsAll] = useState(false);
+  const [isPosing, setPosing] = useState(false);
 
   if (recap.total === 0) {
     return (
@@ -35,12 +28,17 @@ export function RecapScreen(): ReactNode {
   }
 
   const shareText = (): void =>
-    void share((sharing) => sharing.text(recapText(recap, state.locale)));
+    void share((sharing) => sharing.text(recapText(recap, names, locale)));
   const sharePicture = (): void => {
     const view = card.current;
-    if (view) void share((sharing) => sharing.picture(view));
+    if (!view) return;
+    void share(async (sharing) => {
+      setPosing(true);
+      // The card needs a frame to fold.
+      await new Promise(requestAnimationFrame);
+      return sharing.picture(view).finally(() => setPosing(false));
+    });
   };
-  const rest = recap.titles.slice(TITLES_ON_CARD);
   return (
     <Page
       heading={words.heading}
@@ -50,23 +48,14 @@ export function RecapScreen(): ReactNode {
           <Button
             kind="primary"
             label={words.sharePicture}
+            busy={isPosing}
             onPress={sharePicture}
             style={styles.button}
           />
         </>
       }
     >
-      <RecapCard ref={card} recap={recap} names={state.settings} locale={state.locale} />
-      {rest.length > 0 && !showsAll && (
-        <Button label={words.showAll} onPress={() => setShowsAll(true)} />
-      )}
-      {showsAll && (
-        <Section>
-          <Type variant="note" style={styles.rest}>
-            {rest.join('\n')}
-          </Type>
-        </Section>
-      )}
+      <RecapCard ref={card} recap={recap} names={names} locale={locale} isPosing={isPosing} />
     </Page>
   );
 }
