@@ -1,4 +1,5 @@
 import type { Sharing } from '../engine/device';
+import { pictureOf } from './picture.web';
 
 const PICTURE_NAME = 'chores-recap.png';
 
@@ -20,8 +21,7 @@ export const sharing: Sharing = {
     return 'copied';
   },
   async picture(view) {
-    const { captureRef } = await import('react-native-view-shot');
-    const href = await captureRef(view, { format: 'png', result: 'data-uri' });
+    const href = (await pictureOf(view as unknown as HTMLElement)).toDataURL();
     const file = new File([await (await fetch(href)).blob()], PICTURE_NAME, { type: 'image/png' });
     if (await offer({ files: [file] })) return 'shared';
     Object.assign(document.createElement('a'), { href, download: PICTURE_NAME }).click();
