@@ -1,47 +1,63 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useState, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
 import type { ChoreList } from '../../core/model';
 import { Touch } from '../parts/touch';
 import { IconButton } from '../parts/button';
+import { FadingRow } from '../parts/fading-row';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { strings } from '../strings';
-import { GUTTER, TARGET, themed } from '../theme/theme';
+import { useTextScale } from '../theme/text-scale';
+import { GUTTER, LARGE_TEXT, TARGET, themed } from '../theme/theme';
+
+/** A longer name is set small, on two lines, so that it shows whole. */
+const ONE_LINE = 18;
 
 const useStyles = themed((palette) => ({
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  scroller: { flexGrow: 0, flexShrink: 1, marginRight: 8 },
-  chips: { paddingLeft: GUTTER, gap: 8 },
+  scroller: { flexShrink: 1, marginRight: 8 },
+  chips: { paddingLeft: GUTTER, gap: 8, alignItems: 'center' },
   chip: {
     minHeight: TARGET,
     minWidth: TARGET,
-    maxWidth: 220,
-    paddingHorizontal: 18,
-    borderRadius: 100,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderRadius: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
     justifyContent: 'center',
     backgroundColor: palette.raised,
   },
   active: { backgroundColor: palette.accent },
+  wrapped: { maxWidth: 150 },
   plus: { borderRadius: 100, backgroundColor: palette.raised },
 }));
 
 interface ChipProps {
   list: ChoreList;
   isActive: boolean;
+  ref?: Ref<View>;
 }
 
-const Chip = memo(function Chip({ list, isActive }: ChipProps): ReactNode {
+const Chip = memo(function Chip({ list, isActive, ref }: ChipProps): ReactNode {
   const styles = useStyles();
   const { dispatch } = useEngine();
+  const wraps = useTextScale() <= LARGE_TEXT && list.title.length > ONE_LINE;
   return (
     <Touch
+      ref={ref}
       aria-current={isActive}
       accessibilityState={{ selected: isActive }}
       onPress={() => dispatch({ type: 'editSettings', edit: { activeListId: list.id } })}
       style={[styles.chip, isActive && styles.active]}
     >
-      <Type variant="strong" tone={isActive ? 'onAccent' : 'muted'} numberOfLines={1}>
+      <Type
+        variant={wraps ? 'captionStrong' : 'strong'}
+        tone={isActive ? 'onAccent' : 'muted'}
+        style={wraps && styles.wrapped}
+      >
         {list.title}
       </Type>
     </Touch>
@@ -52,36 +68,20 @@ export const ListChips = memo(function ListChips(): ReactNode {
   const styles = useStyles();
   const lists = useEngineState((state) => state.lists);
   const activeId = useEngineState((state) => state.settings.activeListId);
-  const scroller = useRef<ScrollView>(null);
-  const places = useRef(new Map<string, number>());
-  const reveal = (id: string, animated: boolean): void => {
-    const x = Math.max(0, (places.current.get(id) ?? 0) - 4 * GUTTER);
-    scroller.current?.scrollTo({ x, animated });
-  };
-  useEffect(() => reveal(activeId, true), [activeId]);
+  const [activeChip, setActiveChip] = useState<View | null>(null);
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+      <FadingRow centred={activeChip} style={styles.scroller} contentStyle={styles.chips}>
         {lists.map((list) => (
-          <View
+          <Chip
             key={list.id}
-            onLayout={({ nativeEvent }) => {
-              places.current.set(list.id, nativeEvent.layout.x);
-              if (list.id === activeId) reveal(list.id, false);
-            }}
-          >
-            <Chip list={list} isActive={list.id === activeId} />
-          </View>
+            list={list}
+            isActive={list.id === activeId}
+            ref={list.id === activeId ? setActiveChip : undefined}
+          />
         ))}
-      </ScrollView>
+      </FadingRow>
       <IconButton
         icon="plus"
         label={strings.lists.heading}

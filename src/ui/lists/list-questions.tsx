@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { ChoreList } from '../../core/model';
-import type { Refusal } from '../../core/refusal';
 import { Button } from '../parts/button';
 import { Field } from '../parts/field';
 import { Question } from '../parts/question';
@@ -8,6 +7,7 @@ import { Type } from '../parts/type';
 import { useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
 import { strings } from '../strings';
+import { useListTitle } from './use-list-title';
 
 const words = strings.lists;
 
@@ -18,11 +18,10 @@ interface ListQuestionProps {
 
 export function RenameQuestion({ list, onClose }: ListQuestionProps): ReactNode {
   const { dispatch } = useEngine();
-  const [title, setTitle] = useState(list.title);
-  const [problem, setProblem] = useState<Refusal | null>(null);
+  const { field, refuse } = useListTitle(list.title);
   const rename = (): void => {
-    const { refusal } = dispatch({ type: 'renameList', listId: list.id, title });
-    if (refusal) setProblem(refusal);
+    const { refusal } = dispatch({ type: 'renameList', listId: list.id, title: field.value });
+    if (refusal) refuse(refusal);
     else onClose();
   };
   return (
@@ -31,14 +30,7 @@ export function RenameQuestion({ list, onClose }: ListQuestionProps): ReactNode 
       onDismiss={onClose}
       answers={<Button kind="primary" label={strings.actions.save} onPress={rename} />}
     >
-      <Field
-        autoFocus
-        label={words.name}
-        value={title}
-        problem={problem}
-        onChangeText={setTitle}
-        onSubmit={rename}
-      />
+      <Field autoFocus label={words.name} {...field} onSubmit={rename} />
     </Question>
   );
 }
@@ -59,7 +51,7 @@ export function DeleteQuestion({
       onDismiss={onClose}
       answers={<Button kind="danger" label={strings.actions.delete} onPress={remove} />}
     >
-      <Type tone="muted">{words.willLose(total)}</Type>
+      <Type tone="muted">{total > 0 ? words.willLose(total) : words.nothingToLose}</Type>
     </Question>
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { countsByList, type ListCounts } from '../../core/list-counts';
 import type { ChoreList } from '../../core/model';
-import type { Refusal } from '../../core/refusal';
 import { Touch } from '../parts/touch';
 import { Button, IconButton } from '../parts/button';
 import { Field } from '../parts/field';
@@ -13,6 +12,7 @@ import { useEngine, useEngineState } from '../shell/context';
 import { strings } from '../strings';
 import { themed } from '../theme/theme';
 import { DeleteQuestion, RenameQuestion } from './list-questions';
+import { useListTitle } from './use-list-title';
 
 const words = strings.lists;
 const EMPTY: ListCounts = { open: 0, due: 0, total: 0 };
@@ -25,22 +25,15 @@ const useStyles = themed((palette) => ({
 
 function NewList(): ReactNode {
   const { dispatch } = useEngine();
-  const [title, setTitle] = useState('');
-  const [problem, setProblem] = useState<Refusal | null>(null);
+  const { field, refuse } = useListTitle('');
   const create = (): void => {
-    const { refusal = null } = dispatch({ type: 'addList', title });
-    setProblem(refusal);
-    if (!refusal) setTitle('');
+    const { refusal } = dispatch({ type: 'addList', title: field.value });
+    if (refusal) refuse(refusal);
+    else field.onChangeText('');
   };
   return (
     <Section>
-      <Field
-        label={words.newList}
-        value={title}
-        problem={problem}
-        onChangeText={setTitle}
-        onSubmit={create}
-      >
+      <Field label={words.newList} {...field} onSubmit={create}>
         <Button kind="primary" label={words.create} onPress={create} />
       </Field>
     </Section>
@@ -74,8 +67,7 @@ export function ListsScreen(): ReactNode {
                   {list.title}
                 </Type>
                 <Type variant="caption" tone="muted">
-                  {words.counts(openCount, total)}
-                  {isActive && ` · ${words.active}`}
+                  {(isActive ? words.countsOfCurrent : words.counts)(openCount, total)}
                 </Type>
               </Touch>
               <IconButton
