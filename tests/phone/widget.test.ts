@@ -31,11 +31,11 @@ describe.each(BOTH)('the widget on %s', (os) => {
     await phone.add('Bins');
     const [{ id: listId }] = (await phone.dispatch({ type: 'addList', title: 'Shopping' })).writes;
     await phone.add('milk');
-    expect(phone.widget().texts).toEqual(['Shopping', '1', '+', 'milk']);
+    expect(phone.widget().texts).toEqual(['Shopping', '1', 'milk']);
     await phone.dispatch({ type: 'renameList', listId, title: 'Market' });
     expect(phone.widget().texts[0]).toBe('Market');
     await phone.dispatch({ type: 'deleteList', listId });
-    expect(phone.widget().texts).toEqual(['Chores', '1', '+', 'Bins']);
+    expect(phone.widget().texts).toEqual(['Chores', '1', 'Bins']);
   });
 
   test('reopens a daily next morning and 30 days later, with the app never opened', async () => {
@@ -49,7 +49,7 @@ describe.each(BOTH)('the widget on %s', (os) => {
     for (const time of ['2027-01-07 07:00', '2027-02-06 07:00']) {
       phone.kill();
       await phone.goTo(time);
-      expect(phone.widget().boxes).toMatchObject([{ label: 'Dishes, Today, repeats, not done' }]);
+      expect(phone.widget().boxes).toMatchObject([{ label: 'Dishes, Today, Daily, not done' }]);
     }
   });
 
@@ -114,22 +114,22 @@ describe.each(BOTH)('the widget on %s', (os) => {
     const title = 'long '.repeat(24).trim();
     await phone.add(title, { assignee: 'both', dueDate: '2027-01-06', dueTime: '15:00' });
     const { texts, boxes, nodes, links } = phone.widget({ colorScheme: 'dark' });
-    expect(texts.slice(3)).toEqual([title, '! Today 15:00', '👩‍🌾', 'É']);
+    expect(texts.slice(2)).toEqual([title, '! 15:00', '👩‍🌾', 'É']);
     expect(boxes[0].label).toBe(`${title}, 👩‍🌾 Jo and e\u0301lise, Today 15:00, overdue, not done`);
     const propsOf = (text) => JSON.stringify(nodes.find(({ props }) => props.text === text).props);
     expect(propsOf(title)).toMatch(/"maxLines":1|"lineLimit","limit":1/);
-    expect(propsOf('! Today 15:00')).toContain('#FF948A');
+    expect(propsOf('! 15:00')).toContain('#FF948A');
     expect(links).toEqual(['choresfortwo:///?add=1']);
   });
 
-  test('at opacity 0 has no background, and a plate behind its words', async () => {
+  test('at opacity 0 has no background, and one plate behind each line', async () => {
     const phone = await onboarded(os);
     await phone.add('milk');
     await phone.set({ widgetOpacity: 0 });
     const [root] = phone.widget().nodes;
     const { children: _children, ...look } = root.props;
     expect(JSON.stringify(look)).toContain(os === 'ios' ? '#FFFFFF00' : '#00FFFFFF');
-    expect(JSON.stringify(root)).toContain(os === 'ios' ? '#FFFFFFe6' : '#e6FFFFFF');
+    expect(JSON.stringify(root).match(/#FFFFFFe6|#e6FFFFFF/g)).toHaveLength(2);
   });
 });
 

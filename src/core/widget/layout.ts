@@ -1,6 +1,10 @@
 import type { TextSize } from '../model';
 
-export const MAX_ROWS = 16;
+/** Around all the lines, between two of them, and the corners of the widget and of a plate. */
+export const FRAME = { margin: 4, gap: 2, radius: 22, plateRadius: 12 } as const;
+
+/** The height of a line of text, as a multiple of its size. */
+export const LEADING = 1.2;
 
 /** The room that a widget has, in dp or points, and the phone's text scale. */
 export interface WidgetSize {
@@ -11,53 +15,72 @@ export interface WidgetSize {
 
 /** Lengths in dp or points. The font sizes already include the phone's text scale. */
 export interface WidgetMetrics {
-  padding: number;
-  headerHeight: number;
+  /** Narrow rows wrap their titles, low ones have one line, and roomy ones a line of detail. */
+  shape: 'narrow' | 'low' | 'roomy';
+  /** The width of a line. */
+  width: number;
+  /** The height that the lines under the heading share. */
+  room: number;
+  /** From the edge of a line to its circle or its text. */
+  inset: number;
+  headingHeight: number;
   rowHeight: number;
+  /** The least that the last note can do with. */
   footerHeight: number;
-  titleFont: number;
+  headingFont: number;
   rowFont: number;
   smallFont: number;
-  /** The checkbox's tap target, which runs from the widget's edge and is as tall as the row. */
+  /** The circle's tap target, which is as tall as the row. */
   checkWidth: number;
-  /** The drawn checkbox. */
-  mark: number;
+  circle: number;
   badge: number;
-  /** Too narrow for a due label beside the title, so it goes underneath. */
-  stacked: boolean;
 }
 
-const BOTTOM_MARGIN = 5;
+export const TARGET = 44;
 const ROW_FONT: Record<TextSize, number> = { S: 13, M: 15, L: 18 };
+const NARROW_ROW_FONT: Record<TextSize, number> = { S: 12, M: 13, L: 15 };
 
 export function widgetMetrics(textSize: TextSize, size: WidgetSize): WidgetMetrics {
-  // Past this, a small widget would have no room for a row under its heading, or a word in a row.
-  const largest = Math.min(size.height / 5.5, size.width / 8.5);
-  const rowFont = Math.round(Math.min(ROW_FONT[textSize] * size.fontScale, largest));
-  const smallFont = Math.round(rowFont * 0.78);
-  const stacked = size.width < rowFont * 19.3;
-  const twoLines = Math.round((rowFont + smallFont) * 1.2);
-  // The smallest widgets give up some of their tap height, to show three rows and not two.
   const isLow = size.height < 200;
+  const isNarrow = size.width < Math.max(220, 17 * ROW_FONT[textSize] * size.fontScale);
+  const wanted = (size.width < 220 ? NARROW_ROW_FONT : ROW_FONT)[textSize] * size.fontScale;
+  // Past this, a small widget would have no room for a row under its heading, or a word in a row.
+  const rowFont = Math.round(Math.min(wanted, size.height / 6.5, size.width / 8.5));
+  const smallFont = Math.max(11, Math.round(rowFont * 0.78));
+  const shape = isNarrow ? 'narrow' : isLow ? 'low' : 'roomy';
+  const textHeight = {
+    narrow: Math.round(2 * rowFont * LEADING),
+    low: rowFont + 12,
+    roomy: Math.round((rowFont + smallFont) * LEADING) + 6,
+  }[shape];
+  // The lowest widgets give up some of their tap height, to show three rows and not two.
+  const headingHeight = Math.max(isLow ? 32 : TARGET, rowFont + 14);
+  const circle = Math.min(rowFont + (isNarrow ? 5 : 7), 28);
+  const inset = size.width < 220 ? 7 : 11;
   return {
-    padding: stacked ? 10 : 14,
-    checkWidth: stacked ? 44 : 48,
-    headerHeight: Math.max(isLow ? 38 : 44, rowFont + 16),
-    rowHeight: Math.max(rowFont + (isLow ? 16 : 29), stacked ? twoLines : 0),
-    footerHeight: smallFont + 4,
-    titleFont: rowFont + 1,
+    shape,
+    width: size.width - 2 * FRAME.margin,
+    room: size.height - 2 * FRAME.margin - headingHeight,
+    inset,
+    headingHeight,
+    rowHeight: Math.max(isLow ? 31 : TARGET, textHeight),
+    footerHeight: Math.max(isLow ? 0 : 24, Math.round(smallFont * LEADING)),
+    headingFont: rowFont + 2,
     rowFont,
     smallFont,
-    mark: Math.min(rowFont + 7, 28),
-    badge: Math.min(rowFont + (stacked ? 2 : 6), 26),
-    stacked,
+    checkWidth: Math.max(circle + 2 * inset, size.width < 220 ? 0 : TARGET),
+    circle,
+    badge: Math.min(rowFont + (isNarrow ? 2 : 6), 26),
   };
 }
 
-/** How many of `count` rows to draw: whole ones only, with room for "+N more" if some are left. */
-export function rowsThatFit(count: number, metrics: WidgetMetrics, size: WidgetSize): number {
-  const room = size.height - metrics.headerHeight - BOTTOM_MARGIN;
-  const fitting = (height: number): number =>
-    Math.max(0, Math.min(MAX_ROWS, Math.floor(height / metrics.rowHeight)));
-  return count <= fitting(room) ? count : fitting(room - metrics.footerHeight);
+/** The height of a line that takes the place of so many rows. */
+export function heightOf(places: number, { rowHeight }: WidgetMetrics): number {
+  return places * (rowHeight + FRAME.gap) - FRAME.gap;
+}
+
+/** How many whole rows fit under the heading. */
+export function placesIn(metrics: WidgetMetrics, hasFooter: boolean): number {
+  const room = metrics.room - (hasFooter ? metrics.footerHeight + FRAME.gap : 0);
+  return Math.max(0, Math.floor(room / (metrics.rowHeight + FRAME.gap)));
 }

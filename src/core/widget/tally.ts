@@ -24,7 +24,12 @@ export function tallyOf(joinings: readonly Day[], today: Day, most: number): Tal
 /** Null on a day that the tally does not reach, or that lies before the day it was taken. */
 export function countOn({ days, until }: Tally, takenOn: Day, day: Day): number | null {
   const counts = Object.entries(days);
-  const isUnknown = (until !== null && day >= until) || (day < takenOn && takenOn in days);
+  const isUnknown = (until !== null && day >= until) || (day < takenOn && counts.length > 0);
   if (isUnknown) return null;
   return counts.reduce((sum, [joining, count]) => (joining <= day ? sum + count : sum), 0);
+}
+
+/** The day on which the first task joins, or null where none does. */
+export function firstDayOf({ days, until }: Tally): Day | null {
+  return Object.keys(days)[0] ?? until;
 }

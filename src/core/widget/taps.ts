@@ -46,11 +46,10 @@ export interface TapTarget {
   row: number;
 }
 
-export function targetOf({ id, done }: { id: string; done: boolean }, row: number): TapTarget {
-  return { taskId: id, done: !done, row };
-}
+/** The `row` of the heading's Undo, which is no row's place. */
+export const HEADING_ROW = -1;
 
-/** Where and when a finger came down. `row` counts from the top of the widget. */
+/** Where and when a finger came down. `row` counts places from the top of the widget. */
 export interface Touch {
   row: number;
   at: Instant;

@@ -1,46 +1,31 @@
 import { momentOf } from '../calendar';
-import type { Chore, Day, Instant } from '../model';
-import { bySection, listOrder } from '../order';
+import type { Chore, Day, Instant, Locale } from '../model';
+import { listOrder } from '../order';
 import { asOf } from '../repeats';
 import { withDone } from '../ticking';
-import { countOn } from './tally';
-import { rowView, type RowView } from '../row-view';
 import { glanceWordsFor } from '../words/glance';
-import { rowsThatFit, widgetMetrics, type WidgetMetrics, type WidgetSize } from './layout';
+import { headingLine } from './heading-line';
+import { FRAME, placesIn, widgetMetrics, type WidgetSize } from './layout';
+import type { Line } from './lines';
+import { allDoneLine, footerLine, promptLine, todayDoneLine } from './note-lines';
+import { planOf } from './plan';
+import { rowLine } from './row-line';
 import type { Snapshot } from './snapshot';
+import { standingOf } from './standing';
 import { tapsAfter, type Tap } from './taps';
-
-const strings = glanceWordsFor({ tag: 'en' });
 
 /** Everything that a widget shows. The renderers add nothing but shapes. */
 export interface WidgetView {
-  title: string;
-  /** Null where there is no list to count. */
-  openCount: number | null;
-  /** The heading's name for screen readers. */
-  label: string;
-  /** "All done.", or the prompt to open the app. It takes the place of one row, above the rest. */
-  message: string | null;
-  rows: RowView[];
-  /** "+3 more". */
-  more: string | null;
+  /** From the top. Together they are never taller than the widget. */
+  lines: Line[];
   /** 0 to 100. */
   opacity: number;
-  metrics: WidgetMetrics;
 }
 
-/** Where the widget's "+" leads. */
-export const ADD_PATH = '/?add=1';
+type Language = Pick<Locale, 'tag'>;
 
-/** A widget has no room for an icon, and red alone would not reach everyone. */
-export function dueText({ due, overdue }: RowView): string {
-  return overdue ? `${strings.widget.overdueMark} ${due}` : (due ?? '');
-}
-
-/** A phone's widget has buttons but no checkboxes, so the state goes in the name. */
-export function spokenState({ label, done }: RowView): string {
-  return `${label}, ${done ? strings.widget.done : strings.widget.notDone}`;
-}
+/** For a caller that cannot learn the phone's language. */
+const ENGLISH: Language = { tag: 'en' };
 
 /** The snapshot's chores on a day, after the taps that the app has not yet seen. */
 export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Chore[] {
@@ -55,57 +40,45 @@ export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Ch
 }
 
 /** A widget with no list to show, which says why. */
-export function messageView(message: string, size: WidgetSize): WidgetView {
-  const { appName: title } = strings;
+export function messageView(message: string, size: WidgetSize, language = ENGLISH): WidgetView {
+  const strings = glanceWordsFor(language);
   const metrics = widgetMetrics('M', size);
+  const heading = { title: strings.appName, count: null, canAdd: false, undoes: null };
+  const places = Math.min(placesIn(metrics, false), metrics.shape === 'narrow' ? 2 : 1);
   return {
-    title,
-    label: title,
-    openCount: null,
-    message,
-    rows: [],
-    more: null,
+    lines: [headingLine(heading, metrics, strings), promptLine(message, places, metrics)],
     opacity: 100,
-    metrics,
   };
 }
 
+/** `language` is for when there is no snapshot, which otherwise names its own. */
 export function widgetView(
   snapshot: Snapshot | null,
   taps: readonly Tap[],
   at: Instant,
   size: WidgetSize,
+  language = ENGLISH,
 ): WidgetView {
-  if (!snapshot) return messageView(strings.widget.openApp, size);
+  const strings = glanceWordsFor(snapshot?.locale ?? language);
+  if (!snapshot) return messageView(strings.widget.openApp, size, language);
 
-  const metrics = widgetMetrics(snapshot.textSize, size);
   const now = momentOf(at);
-  const { toDo, comingUp, done } = bySection(choresOn(snapshot, taps, now.day), now.day);
-  const rest = countOn(snapshot.rest, snapshot.takenOn, now.day);
-  if (rest === null) return messageView(strings.widget.openForMore, size);
-  const heldOpen = toDo.length;
-  const openCount = heldOpen + rest;
-  const ticked =
-    snapshot.hideCompleted || rest > 0 ? [] : [...done, ...comingUp.filter(({ tick }) => tick)];
-  const chores = [...toDo, ...ticked];
-  const total = openCount + ticked.length;
-  const available = chores.length;
+  const metrics = widgetMetrics(snapshot.textSize, size);
+  const standing = standingOf(snapshot, choresOn(snapshot, taps, now.day), now.day);
+  const { count, next, latestTick, others } = standing;
+  const { news, places, rows, footer } = planOf(standing, metrics, strings);
 
-  let message: string | null = null;
-  if (openCount === 0) message = strings.widget.allDone;
-  else if (heldOpen === 0) message = strings.widget.openForMore;
-  const messageRows = message ? 1 : 0;
-  const room = rowsThatFit(total + messageRows, metrics, size) - messageRows;
-  const rows = chores.slice(0, Math.max(0, Math.min(available, room)));
-
-  return {
-    title: snapshot.listTitle,
-    openCount,
-    label: strings.widget.heading(snapshot.listTitle, openCount),
-    message,
-    rows: rows.map((chore) => rowView(chore, snapshot, now, snapshot.locale)),
-    more: openCount > rows.length ? strings.more(openCount - rows.length) : null,
-    opacity: snapshot.opacity,
-    metrics,
-  };
+  const undoes = latestTick && !rows.includes(latestTick) ? latestTick : null;
+  const heading = { title: snapshot.listTitle, count, canAdd: true, undoes };
+  const lines = [headingLine(heading, metrics, strings)];
+  if (news === 'allDone') lines.push(allDoneLine(next, places, metrics, now.day, snapshot.locale));
+  if (news === 'todayDone') lines.push(todayDoneLine(metrics, strings));
+  if (news === 'openForMore') lines.push(promptLine(strings.widget.openForMore, places, metrics));
+  lines.push(...rows.map((chore, index) => rowLine(chore, places + index, snapshot, now, metrics)));
+  if (footer) {
+    const left = metrics.room - (places + rows.length) * (metrics.rowHeight + FRAME.gap);
+    const height = Math.min(left - FRAME.gap, metrics.rowHeight);
+    lines.push(footerLine(footer, others, height, metrics, strings));
+  }
+  return { lines, opacity: snapshot.opacity };
 }

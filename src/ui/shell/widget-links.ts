@@ -1,10 +1,9 @@
 import { router, type NativeIntent } from 'expo-router';
-import { URL_SCHEME } from '../../core/identity';
-import { ADD_PATH } from '../../core/widget/view';
+import { listPathIn } from '../../core/widget/paths';
 
 /** A widget's link goes back to the list. Left to the router, it would stack a second one. */
 export const redirectSystemPath: NativeIntent['redirectSystemPath'] = ({ path, initial }) => {
-  const target = ['/', ADD_PATH].find((known) => path === `${URL_SCHEME}://${known}`);
+  const target = listPathIn(path);
   if (initial || !target || !router.canDismiss()) return path;
   router.dismissTo(target);
   return null;

@@ -4,6 +4,7 @@ import type { Instant } from '../../core/model';
 import type { Snapshot } from '../../core/widget/snapshot';
 import type { Tap } from '../../core/widget/taps';
 import { widgetView } from '../../core/widget/view';
+import { readLocale } from '../../platform/locale';
 import { WidgetPreview } from './widget-preview';
 import { useTextScale } from '../theme/text-scale';
 import { themed, useScheme } from '../theme/theme';
@@ -64,11 +65,14 @@ export function Wallpaper({
       <View style={styles.hill} />
       {size && (
         <WidgetPreview
-          view={widgetView(snapshot, taps, now, size)}
+          view={widgetView(snapshot, taps, now, size, readLocale())}
           size={size}
           scheme={scheme}
-          onSetDone={onSetDone}
-          onOpen={onOpen}
+          onAction={(action) =>
+            'path' in action
+              ? onOpen(action.path)
+              : onSetDone(action.target.taskId, action.target.done)
+          }
         />
       )}
     </View>

@@ -1,199 +1,136 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import type { Scheme } from '../../core/palette';
-import type { RowView } from '../../core/row-view';
 import { widgetColors, type WidgetColors } from '../../core/widget/colors';
-import type { WidgetMetrics, WidgetSize } from '../../core/widget/layout';
-import { DOUBLE_TAP_MS } from '../../core/widget/taps';
-import { ADD_PATH, dueText, type WidgetView } from '../../core/widget/view';
+import { FRAME, LEADING, type WidgetSize } from '../../core/widget/layout';
+import type { Action, Cell, Line, Piece } from '../../core/widget/lines';
+import { symbolPaths } from '../../core/widget/symbols';
+import type { WidgetView } from '../../core/widget/view';
 import { Badges } from '../parts/badges';
+import { Path, Svg } from '../parts/svg';
 import { Touch } from '../parts/touch';
-import { strings } from '../strings';
 
 const styles = StyleSheet.create({
-  widget: { borderRadius: 22, overflow: 'hidden' },
-  line: { flexDirection: 'row', alignItems: 'center' },
-  grow: { flex: 1, alignSelf: 'stretch' },
-  stack: { alignItems: 'flex-start', justifyContent: 'center' },
-  centred: { alignItems: 'center', justifyContent: 'center' },
-  words: {
-    paddingHorizontal: 4,
-    borderRadius: 6,
-    maxWidth: '100%',
-    flexShrink: 1,
-    textAlign: 'left',
-  },
-  rigid: { flexShrink: 0 },
-  box: { borderWidth: 1.5, textAlign: 'center', fontWeight: '700', overflow: 'hidden' },
+  widget: { borderRadius: FRAME.radius, padding: FRAME.margin, gap: FRAME.gap, overflow: 'hidden' },
+  line: { flexDirection: 'row', borderRadius: FRAME.plateRadius },
+  cell: { justifyContent: 'center' },
+  run: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  words: { textAlign: 'left' },
+  symbol: { flexShrink: 0 },
 });
 
-interface Look {
-  colors: WidgetColors;
-  metrics: WidgetMetrics;
-}
-
-function Words(props: {
-  look: Look;
-  style: TextStyle;
-  lines?: number;
-  children: ReactNode;
-}): ReactNode {
-  const { look, style, lines = 1, children } = props;
-  const plate = { backgroundColor: look.colors.plate, color: look.colors.muted };
+function PieceView({ piece, colors }: { piece: Piece; colors: WidgetColors }): ReactNode {
+  const { size } = piece;
+  if (piece.kind === 'badge') {
+    return <Badges badges={[piece]} size={size} palette={colors} quiet={piece.isQuiet} />;
+  }
+  const color = colors[piece.tone];
+  if (piece.kind === 'symbol') {
+    return (
+      <Svg width={size} height={size} viewBox="0 0 24 24" style={styles.symbol} aria-hidden>
+        {symbolPaths(piece.name, color, colors.onAccent).map((path) => (
+          <Path key={path.d} {...path} strokeLinecap="round" strokeLinejoin="round" />
+        ))}
+      </Svg>
+    );
+  }
+  const style = {
+    color,
+    fontSize: size,
+    lineHeight: size * LEADING,
+    fontWeight: piece.isBold ? '700' : '400',
+    flexShrink: piece.isRigid ? 0 : 1,
+  } as const;
   return (
-    <Text allowFontScaling={false} numberOfLines={lines} style={[styles.words, plate, style]}>
-      {children}
+    <Text allowFontScaling={false} numberOfLines={piece.lines} style={[styles.words, style]}>
+      {piece.text}
     </Text>
   );
 }
 
-interface RowProps {
-  row: RowView;
-  look: Look;
-  isSettling: boolean;
-  onPress(): void;
-  onOpen(): void;
+function widthOf({ width }: Cell): ViewStyle {
+  if (width === 'rest') return { flex: 1 };
+  return width === 'content' ? {} : { width, alignItems: 'center' };
 }
 
-function Row({ row, look, isSettling, onPress, onOpen }: RowProps): ReactNode {
-  const { colors, metrics } = look;
-  const { mark } = metrics;
-  const box = {
-    width: mark,
-    height: mark,
-    lineHeight: mark - 3,
-    fontSize: mark * 0.6,
-    borderRadius: mark / 2,
-    color: colors.onAccent,
-    borderColor: row.done ? colors.accent : colors.muted,
-    backgroundColor: row.done ? colors.accent : colors.plate,
+interface LineProps {
+  line: Line;
+  colors: WidgetColors;
+  /** The task last pressed, whose circle keeps the keyboard's focus. */
+  pressed: RefObject<string | null>;
+  onAction(action: Action): void;
+}
+
+function LineView({ line, colors, pressed, onAction }: LineProps): ReactNode {
+  const [paddingStart, paddingEnd] = line.inset;
+  const plate = { height: line.height, backgroundColor: colors[line.fill] };
+  const taskId = line.kind === 'row' ? line.row.id : null;
+  const takeFocus = (circle: View | null): void => {
+    if (!circle || pressed.current !== taskId) return;
+    pressed.current = null;
+    circle.focus();
   };
-  const due = row.due && (
-    <Words
-      look={look}
-      style={{
-        ...(!metrics.stacked && styles.rigid),
-        fontSize: metrics.smallFont,
-        color: row.overdue ? colors.overdue : colors.muted,
-      }}
-    >
-      {dueText(row)}
-    </Words>
-  );
-  return (
-    <View style={[styles.line, { height: metrics.rowHeight, paddingRight: metrics.padding }]}>
+  const cells = line.cells.map((cell, index) => {
+    const { control, gap } = cell;
+    const style = [styles.cell, widthOf(cell)];
+    const runs = cell.runs.map((run, index) => (
+      <View key={index} style={[styles.run, { gap }]}>
+        {run.map((piece, index) => (
+          <PieceView key={index} piece={piece} colors={colors} />
+        ))}
+      </View>
+    ));
+    if (!control) {
+      return (
+        <View key={index} style={style}>
+          {runs}
+        </View>
+      );
+    }
+    const { action, label, box } = control;
+    const checkbox = { role: 'checkbox', 'aria-checked': box?.isChecked, ref: takeFocus } as const;
+    return (
       <Touch
-        role="checkbox"
-        aria-checked={row.done}
-        aria-label={row.label}
-        disabled={isSettling}
-        onPress={onPress}
-        style={[styles.centred, { width: metrics.checkWidth, height: metrics.rowHeight }]}
+        // With a new meaning it is a new control, which the second half of a double tap passes by.
+        key={`${index} ${label} ${box?.isChecked} ${'target' in action && action.target.taskId}`}
+        {...(box ? checkbox : { tabIndex: taskId ? -1 : 0 })}
+        aria-label={label}
+        style={style}
+        onPress={() => {
+          pressed.current = box ? taskId : null;
+          onAction(action);
+        }}
       >
-        <Text allowFontScaling={false} style={[styles.box, box]}>
-          {row.done ? '✓' : ''}
-        </Text>
+        {runs}
       </Touch>
-      <Touch tabIndex={-1} onPress={onOpen} style={[styles.grow, styles.stack]}>
-        <Words
-          look={look}
-          style={{ fontSize: metrics.rowFont, color: row.done ? colors.muted : colors.ink }}
-        >
-          {row.title}
-        </Words>
-        {metrics.stacked && due}
-      </Touch>
-      {!metrics.stacked && due}
-      <Badges badges={row.badges} size={metrics.badge} palette={colors} />
-    </View>
-  );
+    );
+  });
+  return <View style={[styles.line, plate, { paddingStart, paddingEnd }]}>{cells}</View>;
 }
 
 interface WidgetPreviewProps {
   view: WidgetView;
   size: WidgetSize;
   scheme: Scheme;
-  onSetDone(taskId: string, done: boolean): void;
-  onOpen(path: string): void;
+  onAction(action: Action): void;
 }
 
 /** The widget in React Native: for Settings, and for the browser. */
-export function WidgetPreview({
-  view,
-  size,
-  scheme,
-  onSetDone,
-  onOpen,
-}: WidgetPreviewProps): ReactNode {
-  const { metrics } = view;
+export function WidgetPreview({ view, size, scheme, onAction }: WidgetPreviewProps): ReactNode {
   const colors = widgetColors(scheme, view.opacity);
-  const look = { colors, metrics };
-  // The place just tapped rests for a moment, since another row has moved under the finger.
-  const [settling, setSettling] = useState<{ row: number } | null>(null);
-  useEffect(() => {
-    const timer = settling && setTimeout(() => setSettling(null), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer ?? undefined);
-  }, [settling]);
-
-  const frame = { width: size.width, height: size.height };
-  const inset = { paddingLeft: metrics.padding - 4 };
-  const heading = { fontSize: metrics.titleFont, fontWeight: '700' } as const;
+  const pressed = useRef<string | null>(null);
+  const frame = { width: size.width, height: size.height, backgroundColor: colors.background };
   return (
-    <View testID="widget" style={[styles.widget, frame, { backgroundColor: colors.background }]}>
-      <View style={[styles.line, inset, { height: metrics.headerHeight }]}>
-        <Touch
-          aria-label={view.label}
-          onPress={() => onOpen('/')}
-          style={[styles.line, styles.grow]}
-        >
-          <Words look={look} style={{ ...heading, color: colors.accent }}>
-            {view.title}
-          </Words>
-          {view.openCount !== null && (
-            <Words look={look} style={{ ...styles.rigid, fontSize: metrics.titleFont }}>
-              {view.openCount}
-            </Words>
-          )}
-        </Touch>
-        {view.openCount !== null && (
-          <Touch
-            aria-label={strings.widget.add}
-            onPress={() => onOpen(ADD_PATH)}
-            style={[styles.centred, { width: metrics.headerHeight, height: metrics.headerHeight }]}
-          >
-            <Words look={look} style={{ fontSize: metrics.titleFont + 6, color: colors.accent }}>
-              +
-            </Words>
-          </Touch>
-        )}
-      </View>
-      {view.message && (
-        <View style={[styles.line, inset, { minHeight: metrics.rowHeight }]}>
-          <Words look={look} lines={3} style={{ fontSize: metrics.rowFont }}>
-            {view.message}
-          </Words>
-        </View>
-      )}
-      {view.rows.map((row, index) => (
-        <Row
-          key={row.id}
-          row={row}
-          look={look}
-          onOpen={() => onOpen('/')}
-          isSettling={settling?.row === index}
-          onPress={() => {
-            setSettling({ row: index });
-            onSetDone(row.id, !row.done);
-          }}
+    <View testID="widget" style={[styles.widget, frame]}>
+      {view.lines.map((line, index) => (
+        <LineView
+          key={line.kind === 'row' ? line.row.id : index}
+          line={line}
+          colors={colors}
+          pressed={pressed}
+          onAction={onAction}
         />
       ))}
-      {view.more && (
-        <View style={[styles.line, inset, { height: metrics.footerHeight }]}>
-          <Words look={look} style={{ fontSize: metrics.smallFont }}>
-            {view.more}
-          </Words>
-        </View>
-      )}
     </View>
   );
 }

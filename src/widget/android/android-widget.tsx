@@ -1,198 +1,125 @@
 import type { ReactElement } from 'react';
-import { FlexWidget, TextWidget, type TextWidgetStyle } from 'react-native-android-widget';
-import { URL_SCHEME } from '../../core/identity';
+import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+import type { FlexWidgetProps, FlexWidgetStyle } from 'react-native-android-widget';
 import { badgeLook, type Scheme } from '../../core/palette';
-import type { RowView } from '../../core/row-view';
-import { glanceWordsFor } from '../../core/words/glance';
 import { widgetColors, type WidgetColors } from '../../core/widget/colors';
-import type { WidgetMetrics } from '../../core/widget/layout';
-import { targetOf } from '../../core/widget/taps';
-import { ADD_PATH, dueText, spokenState, type WidgetView } from '../../core/widget/view';
-
-// The library calls these functions itself: no hooks, and no null or Fragment as a result.
-
-const strings = glanceWordsFor({ tag: 'en' });
+import { FRAME } from '../../core/widget/layout';
+import type { Cell, Control, Line, Piece } from '../../core/widget/lines';
+import { linkTo } from '../../core/widget/paths';
+import { symbolPaths, type SymbolPath } from '../../core/widget/symbols';
+import type { WidgetView } from '../../core/widget/view';
 
 export const TICK_ACTION = 'SET_DONE';
 
-const LINE = { flexDirection: 'row', alignItems: 'center', width: 'match_parent' } as const;
+const ACROSS = { flexDirection: 'row', alignItems: 'center' } as const;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
-/** Takes the room that its neighbours leave. */
-const GROWS = { flex: 1, width: 0 } as const;
 
-interface Look {
-  colors: WidgetColors;
-  metrics: WidgetMetrics;
-}
-
-function Words(props: {
-  look: Look;
-  text: string;
-  style: TextWidgetStyle;
-  lines?: number;
-}): ReactElement {
-  const { look, text, style, lines = 1 } = props;
-  const { plate, muted } = look.colors;
-  return (
-    <TextWidget
-      text={text}
-      maxLines={lines}
-      truncate="END"
-      allowFontScaling={false}
-      style={{
-        backgroundColor: plate,
-        borderRadius: 6,
-        paddingHorizontal: 4,
-        // Takes back the padding that a TextView puts around its font, or two lines overflow a row.
-        marginVertical: -Math.round((style.fontSize ?? 0) * 0.07),
-        color: muted,
-        ...style,
-      }}
-    />
+function svgOf(paths: readonly SymbolPath[]): string {
+  const drawn = paths.map(
+    ({ d, fill, stroke, strokeWidth }) =>
+      `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}"/>`,
   );
+  const round = 'stroke-linecap="round" stroke-linejoin="round"';
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" ${round}>${drawn.join('')}</svg>`;
 }
 
-function Mark(props: {
-  text: string;
-  size: number;
-  shape: TextWidgetStyle;
-  style: TextWidgetStyle;
-}): ReactElement {
-  const { text, size, shape, style } = props;
-  return (
-    <FlexWidget style={{ ...CENTRED, width: size, height: size, ...shape }}>
-      <TextWidget text={text} allowFontScaling={false} style={{ fontWeight: 'bold', ...style }} />
-    </FlexWidget>
-  );
-}
-
-function Row({ row, index, look }: { row: RowView; index: number; look: Look }): ReactElement {
-  const { colors, metrics } = look;
-  const { rowHeight: height, mark, stacked } = metrics;
-  const dueStyle = {
-    fontSize: metrics.smallFont,
-    color: row.overdue ? colors.overdue : colors.muted,
-  };
-  const due = row.due && <Words look={look} text={dueText(row)} style={dueStyle} />;
-  const box = {
-    borderRadius: mark / 2,
-    borderWidth: 1.5,
-    borderColor: row.done ? colors.accent : colors.muted,
-    backgroundColor: row.done ? colors.accent : colors.plate,
-  };
-  return (
-    <FlexWidget style={{ ...LINE, height, paddingRight: metrics.padding }}>
-      <FlexWidget
-        clickAction={TICK_ACTION}
-        clickActionData={{ ...targetOf(row, index) }}
-        accessibilityLabel={spokenState(row)}
-        style={{ ...CENTRED, width: metrics.checkWidth, height }}
-      >
-        <Mark
-          text={row.done ? '✓' : ''}
-          size={mark}
-          shape={box}
-          style={{ fontSize: mark * 0.6, color: colors.onAccent }}
-        />
-      </FlexWidget>
-      <FlexWidget
-        clickAction="OPEN_APP"
-        accessibilityLabel={strings.widget.open}
-        style={{ ...GROWS, height, justifyContent: 'center' }}
-      >
-        <Words
-          look={look}
-          text={row.title}
-          style={{ fontSize: metrics.rowFont, color: row.done ? colors.muted : colors.ink }}
-        />
-        {stacked && due}
-      </FlexWidget>
-      {!stacked && due}
-      {row.badges.map(({ person, initial }) => {
-        const { fill, radius, font } = badgeLook(person, metrics.badge, colors);
-        const shape = { backgroundColor: fill, borderRadius: radius, marginLeft: 3 };
-        return (
-          <Mark
-            key={person}
-            text={initial}
-            size={metrics.badge}
-            shape={shape}
-            style={{ fontSize: font, color: colors.onPerson }}
-          />
-        );
-      })}
-    </FlexWidget>
-  );
-}
-
-function Widget({ view, scheme }: { view: WidgetView; scheme: Scheme }): ReactElement {
-  const { metrics, openCount } = view;
-  const { headerHeight, titleFont } = metrics;
-  const colors = widgetColors(scheme, view.opacity);
-  const look = { colors, metrics };
-  const inset = { ...LINE, paddingLeft: metrics.padding - 4 };
-  const note = (
-    text: string | null,
-    fontSize: number,
-    paddingVertical: number,
-  ): ReactElement | false =>
-    text !== null && (
-      <FlexWidget
-        clickAction="OPEN_APP"
-        accessibilityLabel={text}
-        style={{ ...inset, paddingVertical }}
-      >
-        <Words look={look} text={text} lines={3} style={{ fontSize }} />
+function drawPiece(piece: Piece, key: number, colors: WidgetColors): ReactElement {
+  const { size } = piece;
+  const square = { width: size, height: size };
+  if (piece.kind === 'symbol') {
+    const svg = svgOf(symbolPaths(piece.name, colors[piece.tone], colors.onAccent));
+    return <SvgWidget key={key} svg={svg} style={square} />;
+  }
+  if (piece.kind === 'badge') {
+    const { fill, ink, radius, font } = badgeLook(piece.person, size, colors, piece.isQuiet);
+    const shape = { ...CENTRED, ...square, backgroundColor: fill, borderRadius: radius };
+    const style = { fontSize: font, fontWeight: 'bold', color: ink } as const;
+    return (
+      <FlexWidget key={key} style={shape}>
+        <TextWidget text={piece.initial} allowFontScaling={false} style={style} />
       </FlexWidget>
     );
+  }
+  // Takes back the padding that a TextView puts around its font, or two lines overflow a row.
+  const marginVertical = -Math.round(size * 0.07);
+  // In a run that is only as wide as its pieces, the one with a weight is the one that gives way.
+  return (
+    <FlexWidget key={key} style={{ flex: piece.isRigid ? 0 : 1, marginVertical }}>
+      <TextWidget
+        text={piece.text}
+        maxLines={piece.lines}
+        truncate="END"
+        allowFontScaling={false}
+        style={{
+          fontSize: size,
+          fontWeight: piece.isBold ? 'bold' : 'normal',
+          color: colors[piece.tone],
+        }}
+      />
+    </FlexWidget>
+  );
+}
 
+function clickOf({ action, label, box }: Control): FlexWidgetProps {
+  const accessibilityLabel = box?.label ?? label;
+  return 'target' in action
+    ? { accessibilityLabel, clickAction: TICK_ACTION, clickActionData: { ...action.target } }
+    : {
+        accessibilityLabel,
+        clickAction: 'OPEN_URI',
+        clickActionData: { uri: linkTo(action.path) },
+      };
+}
+
+function widthOf({ width }: Cell): FlexWidgetStyle {
+  if (width === 'rest') return { flex: 1, width: 0 };
+  return width === 'content' ? {} : { width, alignItems: 'center' };
+}
+
+function drawLine(line: Line, key: number, colors: WidgetColors): ReactElement {
+  const { height, inset } = line;
+  const plate = { backgroundColor: colors[line.fill], borderRadius: FRAME.plateRadius };
+  const padding = { paddingLeft: inset[0], paddingRight: inset[1] };
+  return (
+    <FlexWidget
+      key={key}
+      style={{ ...ACROSS, ...plate, ...padding, width: 'match_parent', height }}
+    >
+      {line.cells.map((cell, index) => (
+        <FlexWidget
+          key={index}
+          {...(cell.control && clickOf(cell.control))}
+          style={{ ...widthOf(cell), height, justifyContent: 'center' }}
+        >
+          {cell.runs.map((run, index) => (
+            <FlexWidget key={index} style={{ ...ACROSS, flexGap: cell.gap }}>
+              {run.map((piece, index) => drawPiece(piece, index, colors))}
+            </FlexWidget>
+          ))}
+        </FlexWidget>
+      ))}
+    </FlexWidget>
+  );
+}
+
+function drawWidget({ lines, opacity }: WidgetView, scheme: Scheme): ReactElement {
+  const colors = widgetColors(scheme, opacity);
   return (
     <FlexWidget
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        borderRadius: 22,
+        padding: FRAME.margin,
+        flexGap: FRAME.gap,
+        borderRadius: FRAME.radius,
         backgroundColor: colors.background,
       }}
     >
-      <FlexWidget style={{ ...inset, height: headerHeight }}>
-        <FlexWidget
-          clickAction="OPEN_APP"
-          accessibilityLabel={view.label}
-          style={{ ...GROWS, height: headerHeight, justifyContent: 'center' }}
-        >
-          <Words
-            look={look}
-            text={view.title}
-            style={{ fontSize: titleFont, fontWeight: 'bold', color: colors.accent }}
-          />
-        </FlexWidget>
-        {openCount !== null && (
-          <Words look={look} text={String(openCount)} style={{ fontSize: titleFont }} />
-        )}
-        {openCount !== null && (
-          <FlexWidget
-            clickAction="OPEN_URI"
-            clickActionData={{ uri: `${URL_SCHEME}://${ADD_PATH}` }}
-            accessibilityLabel={strings.widget.add}
-            style={{ ...CENTRED, width: headerHeight, height: headerHeight }}
-          >
-            <Words look={look} text="+" style={{ fontSize: titleFont + 6, color: colors.accent }} />
-          </FlexWidget>
-        )}
-      </FlexWidget>
-      {note(view.message, metrics.rowFont, 4)}
-      {view.rows.map((row, index) => (
-        <Row key={row.id} row={row} index={index} look={look} />
-      ))}
-      {note(view.more, metrics.smallFont, 0)}
+      {lines.map((line, index) => drawLine(line, index, colors))}
     </FlexWidget>
   );
 }
 
 export function androidWidget(view: WidgetView): Record<Scheme, ReactElement> {
-  return {
-    light: <Widget view={view} scheme="light" />,
-    dark: <Widget view={view} scheme="dark" />,
-  };
+  return { light: drawWidget(view, 'light'), dark: drawWidget(view, 'dark') };
 }

@@ -1,7 +1,7 @@
 import { Button } from '@expo/ui/swift-ui';
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import { widgetColors } from '../../core/widget/colors';
+import { tinted, widgetColors } from '../../core/widget/colors';
 import { parseQueue } from '../../core/widget/taps';
 import { widgetView } from '../../core/widget/view';
 import { IosWidget } from './ios-widget';
@@ -26,10 +26,7 @@ export default function layout(props: WidgetProps, environment: Environment): Re
 
   const size = { ...(props.size ?? SMALLEST), fontScale };
   const view = widgetView(snapshotIn(props), parseQueue(props.queue), date.getTime(), size);
-  // On a tinted home screen every opaque colour becomes the tint, and would swallow the text on it.
   const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
   const colors = widgetColors(colorScheme, view.opacity);
-  const faint = '#FFFFFF40';
-  const tinted = { ...colors, plate: '#00000000', personA: faint, personB: faint } as const;
-  return <IosWidget view={view} colors={isTinted ? tinted : colors} />;
+  return <IosWidget view={view} colors={isTinted ? tinted(colors) : colors} />;
 }

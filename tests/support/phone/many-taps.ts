@@ -62,14 +62,21 @@ export async function manyTaps(phone, count, seed) {
     if (random.oneIn(25)) await write().then(() => mishaps.write++);
 
     const { hideCompleted } = ideal.household.settings;
-    const rows = ideal.rows().filter(({ tick }) => !tick || !hideCompleted);
+    const toDo = ideal.rows().filter(({ id }) => ideal.section(id) === 'toDo');
+    const ticked = ideal.rows().filter(({ tick }) => tick && !hideCompleted);
+    const today = ticked.filter(({ tick }) => tick.day === ideal.today);
+    const done = ticked.filter(({ id }) => ideal.section(id) === 'done');
+    const rows = [...new Set([...toDo, ...today, ...done, ...ticked])];
     const shown = phone.widgetRows();
     expect(shown).toEqual(
-      rows.slice(0, Math.max(4, shown.length)).map(({ title, tick }) => (tick ? '✓' : '') + title),
+      rows.slice(0, Math.max(3, shown.length)).map(({ title, tick }) => (tick ? '✓' : '') + title),
     );
-    if (shown.length === 0) continue;
+    const { boxes, undo } = phone.widget();
+    const undoing = undo && { ...undo, title: undo.label.replace('Undo: ', ''), isDone: true };
+    const pressable = [...boxes, undoing].filter((box) => box?.target);
+    if (pressable.length === 0) continue;
 
-    const box = random.pick(phone.widget().boxes);
+    const box = random.pick(pressable);
     const deliver = phone.touch(box);
     ideal.do({ type: 'setDone', taskIds: [ids.get(box.title).ideal], done: !box.isDone });
     tapped++;

@@ -1,0 +1,52 @@
+import type { Chore } from '../model';
+import type { GlanceWords } from '../words/glance';
+import { TARGET, type WidgetMetrics } from './layout';
+import { words, type Cell, type Line, type Piece } from './lines';
+import { ADD_PATH, LIST_PATH } from './paths';
+import { HEADING_ROW } from './taps';
+
+interface Heading {
+  title: string;
+  count: number | null;
+  canAdd: boolean;
+  /** A tick whose row is out of sight. */
+  undoes: Chore | null;
+}
+
+/** Undo stands here because the heading costs no row, and no finger that ticks is ever on it. */
+function undoCell({ id, title }: Chore, metrics: WidgetMetrics, strings: GlanceWords): Cell {
+  const label = strings.widget.undo(title);
+  const control = { action: { target: { taskId: id, done: false, row: HEADING_ROW } }, label };
+  const { shape, width, smallFont, headingFont } = metrics;
+  const arrow = (size: number): Piece => ({
+    kind: 'symbol',
+    name: 'arrow.uturn.backward',
+    size,
+    tone: 'accent',
+  });
+  if (shape === 'narrow') return { width: TARGET, gap: 0, runs: [[arrow(headingFont)]], control };
+  const runs = [[arrow(smallFont + 1), words(label, smallFont, 'accent')]];
+  return { width: Math.round(width * 0.44), gap: 4, runs, control };
+}
+
+export function headingLine(heading: Heading, metrics: WidgetMetrics, strings: GlanceWords): Line {
+  const { title, count, canAdd, undoes } = heading;
+  const { headingFont: size, headingHeight: height } = metrics;
+  const name = [words(title, size, 'accent', { isBold: true })];
+  if (count !== null) name.push(words(String(count), size, 'muted', { isRigid: true }));
+  const label = count === null ? title : strings.widget.heading(title, count);
+  const cells: Cell[] = [
+    { width: 'rest', gap: 7, runs: [name], control: { action: { path: LIST_PATH }, label } },
+  ];
+  if (undoes) cells.push(undoCell(undoes, metrics, strings));
+  // A narrow heading has room for one button beside the list's name.
+  if (canAdd && !(undoes && metrics.shape === 'narrow')) {
+    cells.push({
+      width: TARGET,
+      gap: 0,
+      runs: [[{ kind: 'symbol', name: 'plus', size, tone: 'accent' }]],
+      control: { action: { path: ADD_PATH }, label: strings.widget.add },
+    });
+  }
+  return { kind: 'heading', height, fill: 'plate', inset: [metrics.inset, 0], cells };
+}
