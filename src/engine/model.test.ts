@@ -68,6 +68,7 @@ class Run {
 
     const inSection = (section) => rows.filter((task) => sectionOf(task, today) === section);
     const ticked = [...inSection('done'), ...inSection('comingUp').filter(({ tick }) => tick)];
+    ticked.sort((a, b) => (b.tick.day === today) - (a.tick.day === today));
     deepStrictEqual(
       rig.widgetRows().map(({ id }) => id),
       [...inSection('toDo'), ...(settings.hideCompleted ? [] : ticked)].map(({ id }) => id),

@@ -9,6 +9,7 @@ import { widgetView } from '../../src/core/widget/view';
 import { Engine } from '../../src/engine/engine';
 import { connectFile, readTable } from './database-file';
 import { at, newTask, US } from './home';
+import { readView, TALL } from './widget-lines';
 
 /** The real engine on a real SQLite file, with a widget and a notification system in memory. */
 export class Rig {
@@ -119,11 +120,7 @@ export class Rig {
   }
 
   widget = () =>
-    widgetView(parseSnapshot(this.snapshot), parseQueue(this.queue), this.now, {
-      width: 340,
-      height: 800,
-      fontScale: 1,
-    });
+    readView(widgetView(parseSnapshot(this.snapshot), parseQueue(this.queue), this.now, TALL));
 
   widgetRows = () => this.widget().rows;
 

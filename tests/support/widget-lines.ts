@@ -6,6 +6,7 @@ import { widgetView } from '../../src/core/widget/view';
 export const SMALL = { width: 158, height: 158, fontScale: 1 };
 export const MEDIUM = { width: 338, height: 158, fontScale: 1 };
 export const LARGE = { width: 338, height: 354, fontScale: 1 };
+export const TALL = { width: 340, height: 1000, fontScale: 1 };
 
 export const piecesOf = (line) => line.cells.flatMap(({ runs }) => runs.flat());
 export const textsOf = (line) => piecesOf(line).flatMap((one) => one.text ?? one.initial ?? []);
@@ -23,7 +24,6 @@ export function readView({ lines }) {
     titles: rows.map(({ title, done }) => (done ? '✓' : '') + title),
     notes: lines.filter(({ kind }) => kind === 'note').flatMap(textsOf),
     undo: controls.find(({ label }) => label.startsWith('Undo: ')),
-    lineOf: (title) => lines.find(({ row }) => row?.title === title),
   };
 }
 
