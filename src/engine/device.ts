@@ -68,6 +68,8 @@ export interface AdProvider {
 export interface WidgetPage {
   readSnapshot(): string | null;
   readQueue(): string | null;
+  /** Whether the snapshot had to go, for want of room in the browser's storage. */
+  isFull(): boolean;
   queueTap(tap: Omit<Tap, 'id' | 'at' | 'day'>): void;
   /** Leaves the page for the app, which starts as it would from a home screen. */
   openApp(path: string): void;

@@ -11,7 +11,8 @@ import { OrderedList } from './ordered-list';
 import type { Ports } from './ports';
 import { affectsReminders, reconcileReminders } from './reminder-output';
 import { SerialLoop } from './serial-loop';
-import { openStorage, type Storage } from './storage/storage';
+import { Storage } from './storage/storage';
+import { WidgetOutput } from './widget-output';
 
 /** What screens draw from. It is replaced on every change; a part that is unchanged is kept. */
 export interface EngineState {
@@ -24,8 +25,11 @@ export interface EngineState {
   readonly locale: Locale;
   /** Why the last save failed, for as long as it is being retried. */
   readonly saveFailure: string | null;
+  readonly widgetFailure: string | null;
   readonly reminderFailure: string | null;
 }
+
+type Failure = Extract<keyof EngineState, `${string}Failure`>;
 
 /** Resolves to the cause of the failure, or to null. */
 async function failureOf(work: () => Promise<void>): Promise<string | null> {
@@ -43,16 +47,16 @@ export class Engine {
   readonly household: Household;
   private readonly storage: Storage;
   private readonly ports: Ports;
+  private readonly widget: WidgetOutput;
   private readonly list = new OrderedList();
   private readonly loop = new SerialLoop(() => this.pass());
   private readonly listeners = new Set<() => void>();
   private remindersAreStale = true;
   private current: EngineState;
-  private published: EngineState | null = null;
 
   /** Resolves with the widget's waiting taps applied. Saving them follows: see `settled`. */
   static async open(ports: Ports): Promise<Engine> {
-    const engine = new Engine(await openStorage(ports.database, ports.now()), ports);
+    const engine = new Engine(await Storage.open(ports.database, ports.now()), ports);
     await failureOf(() => engine.drainTaps());
     void engine.loop.run();
     return engine;
@@ -64,6 +68,7 @@ export class Engine {
     this.household = household;
     this.storage = storage;
     this.ports = ports;
+    this.widget = new WidgetOutput(ports.widget);
     this.current = {
       settings: household.settings,
       lists: listsOldestFirst(household),
@@ -71,6 +76,7 @@ export class Engine {
       now,
       locale: ports.locale(),
       saveFailure: null,
+      widgetFailure: null,
       reminderFailure: null,
     };
   }
@@ -89,7 +95,9 @@ export class Engine {
     const decision = this.apply(command);
     if (decision.writes.length > 0) {
       // A tab may close before the save ends, and must not leave its widget behind.
-      if (this.storage.isJournaled()) void this.publish();
+      const isJournaled = this.storage.journal();
+      this.show(decision.writes);
+      if (isJournaled) void this.publish();
       void this.loop.run();
     }
     return decision;
@@ -126,11 +134,8 @@ export class Engine {
     const { at: now, day: today } = momentOf(ports.now());
     const decision = decide(command, { household, now, today, newId: ports.newId });
     const { writes } = decision;
-    if (writes.length > 0) {
-      this.remindersAreStale ||= writes.some((write) => affectsReminders(write, household));
-      this.storage.write(writes);
-      this.show(writes);
-    }
+    this.remindersAreStale ||= writes.some((write) => affectsReminders(write, household));
+    this.storage.write(writes);
     return decision;
   }
 
@@ -158,17 +163,20 @@ export class Engine {
 
   private async drainTaps(): Promise<void> {
     const queue = parseQueue(await this.ports.widget.readQueue());
-    for (const tap of tapsAfter(queue, lastAppliedTap(this.household))) {
-      this.apply({ type: 'widgetTap', tap });
-    }
+    const writes = tapsAfter(queue, lastAppliedTap(this.household)).flatMap(
+      (tap) => this.apply({ type: 'widgetTap', tap }).writes,
+    );
+    if (writes.length > 0) this.show(writes);
+  }
+
+  private async save(): Promise<void> {
+    await this.storage.save();
+    // A clock that was set back brings events into the recap that were too old to load.
+    if (await this.storage.loadEventsFor(this.ports.now())) this.show([]);
   }
 
   private publish(): Promise<string | null> {
-    const state = this.current;
-    return failureOf(async () => {
-      if (state !== this.published) await this.ports.widget.publish(this.snapshotOf(state));
-      this.published = state;
-    });
+    return failureOf(() => this.widget.publish(this.snapshotOf(this.current)));
   }
 
   private async reconcile(): Promise<string | null> {
@@ -179,14 +187,21 @@ export class Engine {
     return failure;
   }
 
+  /** Resolves to whether the step succeeded. */
+  private async report(step: Failure, outcome: Promise<string | null>): Promise<boolean> {
+    const failure = await outcome;
+    if (failure !== this.current[step]) this.update({ [step]: failure });
+    return failure === null;
+  }
+
   private async pass(): Promise<boolean> {
-    const drainFailure = await failureOf(() => this.drainTaps());
-    const saveFailure = await failureOf(() => this.storage.save());
-    if (saveFailure !== this.current.saveFailure) this.update({ saveFailure });
+    const isDrained = (await failureOf(() => this.drainTaps())) === null;
+    const saving = failureOf(() => this.save());
+    const isSaved = await this.report('saveFailure', saving);
+    if (!isSaved) this.widget.forget();
     // A snapshot acknowledges taps, so none goes out from here until they are on disk.
-    const widgetFailure = saveFailure ?? (await this.publish());
-    const reminderFailure = await this.reconcile();
-    if (reminderFailure !== this.current.reminderFailure) this.update({ reminderFailure });
-    return (drainFailure ?? widgetFailure ?? reminderFailure) === null;
+    const isPublished = isSaved && (await this.report('widgetFailure', this.publish()));
+    const isReconciled = await this.report('reminderFailure', this.reconcile());
+    return isDrained && isPublished && isReconciled;
   }
 }

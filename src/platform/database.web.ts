@@ -1,5 +1,3 @@
-import { wordsFor } from '../core/words/catalogue';
-import { readLocale } from './locale';
 import type { DatabasePort, Journal } from '../engine/ports';
 import { OpenError } from '../engine/storage/open-error';
 import { connect } from './connect';
@@ -49,9 +47,8 @@ const journal: Journal = {
 
 export const database: DatabasePort = {
   async open() {
-    if (!isSecureContext)
-      throw new OpenError('unavailable', wordsFor(readLocale()).storage.needsHttps);
-    if (!(await (lock ??= takeLock()))) throw new OpenError('elsewhere', '');
+    if (!isSecureContext) throw new OpenError('insecure');
+    if (!(await (lock ??= takeLock()))) throw new OpenError('elsewhere');
     return connect(fileName());
   },
   async setAside() {

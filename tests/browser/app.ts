@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { journalText } from '../../src/engine/storage/journal';
-import { encode, rowIdOf } from '../../src/engine/storage/rows';
-import { writesOf } from '../support/home';
+import { encode, writesOf } from '../../src/engine/storage/rows';
 
 const JOURNAL = 'chores.db.unsaved';
 const ROWS_A_LOAD = 8000;
@@ -29,7 +28,10 @@ export function appOn(page) {
     open: (title) => row(title).getByText(title, { exact: true }).click(),
     save: () => button('Save').click(),
     back: () => button('Back').click(),
-    saved: () => page.waitForFunction((key) => localStorage.getItem(key) === null, JOURNAL),
+    saved: () =>
+      page.waitForFunction(
+        () => !Object.keys(localStorage).some((key) => key.endsWith('.unsaved')),
+      ),
 
     async onboard(you = 'Sam', partner = 'Kai') {
       await page.goto('/');
@@ -102,11 +104,7 @@ export function appOn(page) {
 
     /** Starts from a ready-made household, which the app takes in as changes yet to be saved. */
     async load(household) {
-      const unsaved = writesOf(household).map((write) => ({
-        table: write.table,
-        id: rowIdOf(write),
-        row: encode(write),
-      }));
+      const unsaved = writesOf(household).map(encode);
       for (let from = 0; from < unsaved.length; from += ROWS_A_LOAD) {
         const text = journalText(unsaved.slice(from, from + ROWS_A_LOAD));
         await page.goto('/manifest.json');

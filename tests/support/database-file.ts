@@ -2,8 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { prepareDatabase } from '../../src/engine/storage/migrations';
-import { encode, rowIdOf } from '../../src/engine/storage/rows';
-import { writesOf } from './home';
+import { encode, writesOf } from '../../src/engine/storage/rows';
 
 /** The engine's connection, on a real SQLite file. `before` sees each statement, and may throw. */
 export function connectFile(file, before = () => {}) {
@@ -25,7 +24,8 @@ export async function writeDatabase(file, household) {
   await prepareDatabase(connection);
   connection.db.transaction(() => {
     for (const write of writesOf(household)) {
-      const values = [rowIdOf(write), ...Object.values(encode(write))];
+      const { id, row } = encode(write);
+      const values = [id, ...Object.values(row)];
       connection.db
         .prepare(`INSERT INTO ${write.table} VALUES (${values.map(() => '?')})`)
         .run(values);

@@ -1,4 +1,5 @@
 import type { Connection, SqlRow, SqlValue } from '../ports';
+import { oneAtATime } from './one-at-a-time';
 
 export interface Gate {
   getAllAsync(sql: string, params?: SqlValue[]): Promise<SqlRow[]>;
@@ -10,7 +11,7 @@ export interface Gate {
  * one at a time, and after a failure nothing passes but ROLLBACK.
  */
 export function createGate(db: Connection): Gate {
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   let failure: { error: unknown } | null = null;
   let schema: SqlRow[] | undefined;
 
@@ -29,11 +30,5 @@ export function createGate(db: Connection): Gate {
     }
   }
 
-  return {
-    getAllAsync(sql, params) {
-      const result = last.then(() => run(sql, params));
-      last = result.catch(() => undefined);
-      return result;
-    },
-  };
+  return { getAllAsync: (sql, params) => inTurn(() => run(sql, params)) };
 }

@@ -2,14 +2,7 @@ import * as v from 'valibot';
 import type { Write } from '../../core/household';
 import { parseJson } from '../../core/json';
 import { FORMAT } from './migrations';
-import { decode, TABLES, type StoredRow, type Table } from './rows';
-
-/** A row that is changed but not yet saved. Null stands for a deleted one. */
-export interface UnsavedRow {
-  table: Table;
-  id: string;
-  row: StoredRow | null;
-}
+import { decode, TABLES, type UnsavedRow } from './rows';
 
 const JournalSchema = v.object({
   format: v.literal(FORMAT),
@@ -25,6 +18,6 @@ export function journalText(unsaved: readonly UnsavedRow[]): string | null {
 export function journalWrites(text: string | null): Write[] {
   const rows = parseJson(JournalSchema, text)?.rows ?? [];
   return rows.map(([table, id, json]) =>
-    json === null ? ({ table, id, row: null } as Write) : decode(table, id, json),
+    json === null ? ({ table, id, row: null } as Write) : decode({ table, id, json }),
   );
 }

@@ -1,4 +1,3 @@
-import { en as strings } from '../../core/words/en/all';
 import type { Connection } from '../ports';
 import { OpenError } from './open-error';
 
@@ -25,10 +24,11 @@ export async function prepareDatabase(db: Connection): Promise<void> {
        (SELECT count(*) FROM sqlite_schema) AS objects FROM pragma_user_version`,
   );
   const format = Number(found?.format);
-  if (format > FORMAT) throw new OpenError('newer', strings.storage.newerFormat(format, FORMAT));
+  if (format > FORMAT)
+    throw new OpenError('newer', { code: 'format', found: format, known: FORMAT });
   // The persister would read a missing table as an empty one.
   if (format > 0 ? found?.ours !== 5 : found?.objects !== 0) {
-    throw new OpenError('damaged', 'The database does not have the expected tables.');
+    throw new OpenError('damaged', { code: 'tables' });
   }
 
   await db.query('PRAGMA synchronous = FULL');

@@ -1,39 +1,34 @@
 import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
-import type { Store } from 'tinybase/store';
+import { createStore } from 'tinybase/store';
 import type { Instant } from '../../core/model';
 import type { Connection } from '../ports';
 import { createGate } from './gate';
-import type { UnsavedRow } from './journal';
-import { TABLES, type StoredRow } from './rows';
+import { TABLES, type LoadedRow, type StoredRow, type Table, type UnsavedRow } from './rows';
 
 /** TinyBase's persister, made to throw. On its own it resolves whether or not it worked. */
 export interface GuardedPersister {
-  load(): Promise<void>;
+  /** Reads these tables, and of the events those from `since` on. The store is left empty. */
+  load(tables: readonly Table[], since: Instant): Promise<LoadedRow[]>;
   /** Writes these rows, and no others, in one transaction. */
   save(rows: readonly UnsavedRow[]): Promise<void>;
 }
 
+type Persister = ReturnType<typeof createExpoSqlitePersister>;
 type Database = Parameters<typeof createExpoSqlitePersister>[1];
+type Config = Extract<Parameters<typeof createExpoSqlitePersister>[2], { mode: 'tabular' }>;
 type TableChanges = Record<string, Record<string, StoredRow | undefined>>;
 
-export function createPersister(store: Store, db: Connection, since: Instant): GuardedPersister {
+export function createPersister(db: Connection): GuardedPersister {
+  const store = createStore();
   const errors: unknown[] = [];
-  const sameNames = Object.fromEntries(TABLES.map((table) => [table, table]));
-  const recent = `$tableName.completedAt >= ${Math.floor(since)}` as const;
-  const persister = createExpoSqlitePersister(
-    store,
-    createGate(db) as unknown as Database,
-    {
-      mode: 'tabular',
-      tables: {
-        load: { ...sameNames, events: { tableId: 'events', condition: recent } },
-        // Saving would otherwise take on that condition, and an old event could not be deleted.
-        save: { ...sameNames, events: { tableName: 'events', condition: 'true' } },
-      },
-    },
-    undefined,
-    (error) => errors.push(error),
-  );
+  const persisterFor = (tables: Config['tables']): Persister =>
+    createExpoSqlitePersister(
+      store,
+      createGate(db) as unknown as Database,
+      { mode: 'tabular', tables },
+      undefined,
+      (error) => errors.push(error),
+    );
 
   async function orThrow(work: Promise<unknown>): Promise<void> {
     await work;
@@ -41,10 +36,25 @@ export function createPersister(store: Store, db: Connection, since: Instant): G
   }
 
   // The argument is how TinyBase's own auto-save passes changes. It is missing from the types.
-  const saveChanges: (changes: [TableChanges, object, 1]) => Promise<unknown> = persister.save;
+  const saveChanges: (changes: [TableChanges, object, 1]) => Promise<unknown> = persisterFor({
+    save: Object.fromEntries(TABLES.map((table) => [table, table])),
+  }).save;
 
   return {
-    load: () => orThrow(persister.load()),
+    async load(tables, since) {
+      const recent = `$tableName.completedAt >= ${Math.floor(since)}` as const;
+      const sources = tables.map((tableId) => [
+        tableId,
+        tableId === 'events' ? { tableId, condition: recent } : tableId,
+      ]);
+      const loader = persisterFor({ load: Object.fromEntries(sources) });
+      await orThrow(loader.load().finally(loader.destroy));
+      const rows = tables.flatMap((table) =>
+        store.getRowIds(table).map((id) => ({ table, id, json: store.getCell(table, id, 'json') })),
+      );
+      store.delTables();
+      return rows;
+    },
     save(rows) {
       const tables: TableChanges = {};
       for (const { table, id, row } of rows) (tables[table] ??= {})[id] = row ?? undefined;

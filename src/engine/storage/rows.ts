@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Write } from '../../core/household';
+import type { Household, Write } from '../../core/household';
 import { compactJson, parseJson } from '../../core/json';
 import { EventSchema, ListSchema, SettingsSchema, TaskSchema } from '../../core/model';
 import { OpenError } from './open-error';
@@ -21,19 +21,48 @@ export const TABLES = Object.keys(SCHEMAS) as Table[];
  */
 export type StoredRow = { json: string; completedAt?: number };
 
+/** A row as the file has it, not yet checked. */
+export interface LoadedRow {
+  table: Table;
+  id: string;
+  json: unknown;
+}
+
+/** A row that is changed but not yet saved. Null stands for a deleted one. */
+export interface UnsavedRow {
+  table: Table;
+  id: string;
+  row: StoredRow | null;
+}
+
 /** The settings and the applied taps are one row each, which is named after its table. */
-export function rowIdOf(write: Write): string {
+function rowIdOf(write: Write): string {
   return 'id' in write ? write.id : write.table;
 }
 
-export function encode(write: Write): StoredRow | null {
+function rowOf(write: Write): StoredRow | null {
   if (write.row === null) return null;
   const json = compactJson(write.row);
   return write.table === 'events' ? { json, completedAt: write.row.completedAt } : { json };
 }
 
-export function decode(table: Table, id: string, json: unknown): Write {
+export function encode(write: Write): UnsavedRow {
+  return { table: write.table, id: rowIdOf(write), row: rowOf(write) };
+}
+
+export function decode({ table, id, json }: LoadedRow): Write {
   const row = typeof json === 'string' ? parseJson(SCHEMAS[table], json) : null;
-  if (row === null) throw new OpenError('damaged', `A record in “${table}” cannot be read.`);
+  if (row === null) throw new OpenError('damaged', { code: 'record', table });
   return { table, id, row } as Write;
+}
+
+/** The writes that make a household from nothing. */
+export function writesOf({ settings, appliedTaps, lists, tasks, events }: Household): Write[] {
+  return [
+    { table: 'settings', row: settings },
+    { table: 'taps', row: appliedTaps },
+    ...[...lists].map(([id, row]): Write => ({ table: 'lists', id, row })),
+    ...[...tasks].map(([id, row]): Write => ({ table: 'tasks', id, row })),
+    ...[...events].map(([id, row]): Write => ({ table: 'events', id, row })),
+  ];
 }

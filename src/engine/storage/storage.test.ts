@@ -71,6 +71,18 @@ describe("what TinyBase's persister gets wrong on its own", () => {
     expect(rig.stored('tasks').filter((task) => task.tick)).toHaveLength(100);
   });
 
+  test('a row that changes again while it is being saved is saved again', async ({ rig }) => {
+    const taskId = await rig.add('milk');
+    const rename = (title) => ({ type: 'editTask', taskId, edit: { title } });
+    rig.before.sql = (sql) => {
+      if (sql !== 'END') return;
+      rig.before.sql = () => {};
+      rig.engine.dispatch(rename('oat milk'));
+    };
+    await rig.do(rename('soy milk'));
+    expect(titles(await rig.restart())).toEqual(['oat milk']);
+  });
+
   test("10,000 tasks save at once, past SQLite's limit on variables", async ({ rig }) => {
     await rig.addAll(numbered(10_000));
     expect(titles(await rig.restart())).toEqual(numbered(10_000));

@@ -1,92 +1,112 @@
-import { createStore } from 'tinybase/store';
 import { HOUR } from '../../core/calendar';
 import { WritableHousehold, type Household, type Write } from '../../core/household';
 import type { Instant } from '../../core/model';
 import { RECAP_SPAN } from '../../core/recap';
-import type { Connection, DatabasePort, Journal } from '../ports';
-import { journalText, journalWrites, type UnsavedRow } from './journal';
+import type { Connection, DatabasePort } from '../ports';
+import { journalText, journalWrites } from './journal';
 import { prepareDatabase } from './migrations';
+import { oneAtATime } from './one-at-a-time';
 import { OpenError } from './open-error';
-import { createPersister } from './persister';
-import { decode, encode, rowIdOf, TABLES, type StoredRow, type Table } from './rows';
+import { createPersister, type GuardedPersister } from './persister';
+import { decode, encode, TABLES, type UnsavedRow } from './rows';
 
-export interface Storage {
-  readonly household: Household;
-  /** Changes the household at once. The rows count as unsaved until a save has committed them. */
-  write(writes: readonly Write[]): void;
-  /** Whether the journal holds all that is unsaved, so that none of it can be lost. */
-  isJournaled(): boolean;
-  save(): Promise<void>;
-  close(): Promise<void>;
-}
+/** Events are loaded this far past the recap's span, so that a small change of clock needs none. */
+const SPARE_SPAN = 24 * HOUR;
 
-async function load(db: Connection, journal: Journal | undefined, now: Instant): Promise<Storage> {
-  await prepareDatabase(db);
-  const store = createStore();
-  const persister = createPersister(store, db, now - RECAP_SPAN - 24 * HOUR);
-  await persister.load();
+const keyOf = ({ table, id }: Pick<UnsavedRow, 'table' | 'id'>): string => `${table}/${id}`;
 
-  const household = new WritableHousehold();
-  for (const table of TABLES) {
-    for (const id of store.getRowIds(table)) {
-      household.apply(decode(table, id, store.getCell(table, id, 'json')));
+/** The household, which is the only copy in memory, and the file that it is kept in. */
+export class Storage {
+  private readonly rows = new WritableHousehold();
+  private readonly unsaved = new Map<string, UnsavedRow>();
+  private readonly inTurn = oneAtATime();
+  private readonly database: DatabasePort;
+  private db: Connection;
+  private persister: GuardedPersister;
+  private eventsSince: Instant;
+
+  /** Hands out the whole household or throws an `OpenError`, and never an empty stand-in. */
+  static async open(database: DatabasePort, now: Instant): Promise<Storage> {
+    let db: Connection | undefined;
+    try {
+      db = await database.open();
+      const storage = new Storage(database, db, now);
+      await storage.load();
+      return storage;
+    } catch (error) {
+      await db?.close().catch(() => undefined);
+      throw OpenError.from(error);
     }
   }
-  const { settings, lists, tasks } = household;
-  if (settings.onboarded ? !lists.has(settings.activeListId) : lists.size + tasks.size > 0) {
-    throw new OpenError('damaged', 'The settings and the lists do not belong together.');
+
+  private constructor(database: DatabasePort, db: Connection, now: Instant) {
+    this.database = database;
+    this.db = db;
+    this.persister = createPersister(db);
+    this.eventsSince = now - RECAP_SPAN - SPARE_SPAN;
   }
 
-  // Not from the store's own log, which misses the deletion of an event that is not loaded.
-  const unsaved = new Map<string, { table: Table; id: string }>();
-  const unsavedRows = (): UnsavedRow[] =>
-    [...unsaved.values()].map(({ table, id }) => ({
-      table,
-      id,
-      row: store.hasRow(table, id) ? (store.getRow(table, id) as StoredRow) : null,
-    }));
-  let isJournaled = false;
-  const noteUnsaved = (): void => {
-    isJournaled = journal?.write(journalText(unsavedRows())) ?? false;
-  };
+  get household(): Household {
+    return this.rows;
+  }
 
-  const storage: Storage = {
-    household,
-    write(writes) {
-      store.transaction(() => {
-        for (const write of writes) {
-          const [table, id, row] = [write.table, rowIdOf(write), encode(write)];
-          if (row) store.setRow(table, id, row);
-          else store.delRow(table, id);
-          household.apply(write);
-          unsaved.set(`${table}/${id}`, { table, id });
-        }
-      });
-      noteUnsaved();
-    },
-    isJournaled: () => isJournaled,
-    async save() {
-      if (unsaved.size === 0) return;
-      const marks = [...unsaved];
-      await persister.save(unsavedRows());
-      // A row that changed again meanwhile has a new mark, and stays.
-      for (const [key, mark] of marks) if (unsaved.get(key) === mark) unsaved.delete(key);
-      noteUnsaved();
-    },
-    close: () => db.close(),
-  };
-  storage.write(journalWrites(journal?.read() ?? null));
-  return storage;
-}
+  /** Changes the household at once. The rows count as unsaved until a save has committed them. */
+  write(writes: readonly Write[]): void {
+    for (const write of writes) {
+      const row = encode(write);
+      this.rows.apply(write);
+      this.unsaved.set(keyOf(row), row);
+    }
+  }
 
-/** Hands out the whole household or throws an `OpenError`, and never an empty stand-in. */
-export async function openStorage(database: DatabasePort, now: Instant): Promise<Storage> {
-  let db: Connection | undefined;
-  try {
-    db = await database.open();
-    return await load(db, database.journal, now);
-  } catch (error) {
-    await db?.close().catch(() => undefined);
-    throw OpenError.from(error);
+  /** Notes all that is unsaved in the journal, and says whether it is now safe there. */
+  journal(): boolean {
+    return this.database.journal?.write(journalText([...this.unsaved.values()])) ?? false;
+  }
+
+  save(): Promise<void> {
+    return this.inTurn(async () => {
+      const rows = [...this.unsaved.values()];
+      if (rows.length === 0) return;
+      await this.persister.save(rows);
+      this.markSaved(rows);
+    });
+  }
+
+  /** Loads the events that the recap needs at this time, and says whether any were lacking. */
+  loadEventsFor(now: Instant): Promise<boolean> {
+    return this.inTurn(async () => {
+      if (now - RECAP_SPAN >= this.eventsSince) return false;
+      const since = now - RECAP_SPAN - SPARE_SPAN;
+      for (const row of await this.persister.load(['events'], since)) {
+        if (!this.unsaved.has(keyOf(row))) this.rows.apply(decode(row));
+      }
+      this.eventsSince = since;
+      return true;
+    });
+  }
+
+  close(): Promise<void> {
+    return this.inTurn(() => this.db.close());
+  }
+
+  private async load(): Promise<void> {
+    await prepareDatabase(this.db);
+    for (const row of await this.persister.load(TABLES, this.eventsSince)) {
+      this.rows.apply(decode(row));
+    }
+    const { settings, lists, tasks } = this.rows;
+    if (settings.onboarded ? !lists.has(settings.activeListId) : lists.size + tasks.size > 0) {
+      throw new OpenError('damaged', { code: 'settings' });
+    }
+    this.write(journalWrites(this.database.journal?.read() ?? null));
+  }
+
+  private markSaved(rows: readonly UnsavedRow[]): void {
+    for (const row of rows) {
+      // A row that changed again meanwhile is another object, and stays.
+      if (this.unsaved.get(keyOf(row)) === row) this.unsaved.delete(keyOf(row));
+    }
+    this.journal();
   }
 }

@@ -1,9 +1,12 @@
 import { useCallback, useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { parseSnapshot } from '../../core/widget/snapshot';
 import { parseQueue } from '../../core/widget/taps';
 import type { WidgetPage } from '../../engine/device';
+import { Button } from '../parts/button';
+import { Message } from '../parts/message';
 import { useEachMinute } from '../shell/use-each-minute';
+import { strings } from '../strings';
 import { Wallpaper } from './wallpaper';
 
 interface LiveWidgetProps {
@@ -20,6 +23,15 @@ export function LiveWidget({ page, ...props }: LiveWidgetProps): ReactNode {
   const queueJson = useSyncExternalStore(page.subscribe, page.readQueue);
   const snapshot = useMemo(() => parseSnapshot(snapshotJson), [snapshotJson]);
   const taps = useMemo(() => parseQueue(queueJson), [queueJson]);
+  if (page.isFull()) {
+    return (
+      <View style={props.style}>
+        <Message icon="alert" text={strings.storage.widgetFull}>
+          <Button kind="primary" label={strings.widget.open} onPress={() => props.onOpen('/')} />
+        </Message>
+      </View>
+    );
+  }
   return (
     <Wallpaper
       snapshot={snapshot}
