@@ -34,11 +34,11 @@ export function openEngine(): Promise<Engine> {
   }));
 }
 
-/** Puts a damaged database aside, so that the next engine starts empty. */
+/** Leaves a damaged database that would not open, so that the next engine starts empty. */
 export async function startAfresh(): Promise<void> {
-  await ifOpen((engine) => engine.close());
+  const empty = await database.replace(async () => undefined);
+  await empty.close();
   opening = null;
-  await database.setAside();
 }
 
 async function ifOpen(work: (engine: Engine) => Promise<void>): Promise<void> {

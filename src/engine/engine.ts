@@ -120,6 +120,12 @@ export class Engine {
     return this.loop.idle();
   }
 
+  /** Moves the household from a damaged file to a fresh one. If it rejects, nothing has changed. */
+  async rescue(): Promise<void> {
+    await this.storage.rescue();
+    await this.loop.run();
+  }
+
   snapshotOf({ rows, now, locale }: EngineState): Snapshot | null {
     return takeSnapshot(this.household, rows, now, locale);
   }

@@ -20,8 +20,11 @@ export interface Journal {
 
 export interface DatabasePort {
   open(): Promise<Connection>;
-  /** Keeps the present file under another name, so that the next `open` starts empty. */
-  setAside(): Promise<void>;
+  /**
+   * Has `fill` write an empty file, which only then becomes the one that `open` opens. The old
+   * file is kept. Resolves to the connection that `fill` was given.
+   */
+  replace(fill: (fresh: Connection) => Promise<void>): Promise<Connection>;
   journal?: Journal;
 }
 

@@ -1,13 +1,39 @@
+import { deleteDatabaseAsync } from 'expo-sqlite';
 import type { DatabasePort, Journal } from '../engine/ports';
 import { OpenError } from '../engine/storage/open-error';
 import { connect } from './connect';
+import { DatabaseFiles } from './database-files';
 
 const LOCK = 'chores.database';
-const FILE_KEY = 'chores.file';
 /** Long enough for a page that is being reloaded to let go. */
 const LOCK_PATIENCE_MS = 1500;
+/** The browser's SQLite has room for six files, logs included, so old ones make way in turn. */
+const NAMES_IN_TURN = 3;
 
-const fileName = (): string => localStorage.getItem(FILE_KEY) ?? 'chores.db';
+/** Format 1 noted the name of a file that was started afresh. */
+const firstName = (): string => localStorage.getItem('chores.file') ?? 'chores.db';
+const nameOf = (file: number): string =>
+  file === 0 ? firstName() : `chores-${file % NAMES_IN_TURN}.db`;
+const journalKey = (file: number): string => `${file === 0 ? firstName() : file}.unsaved`;
+
+async function markOf(file: number, create: boolean): Promise<unknown> {
+  return (await navigator.storage.getDirectory()).getFileHandle(`chores-${file}.whole`, { create });
+}
+
+// The marks are not in localStorage, which can be full, and which a crash can set back.
+const files = new DatabaseFiles({
+  connect: (file) => connect(nameOf(file)),
+  remove: (file) => deleteDatabaseAsync(nameOf(file)),
+  isMarked: (file) =>
+    markOf(file, false).then(
+      () => true,
+      (error: DOMException) => (error.name === 'NotFoundError' ? false : Promise.reject(error)),
+    ),
+  async mark(file) {
+    await markOf(file, true);
+    localStorage.removeItem(journalKey(file - 1));
+  },
+});
 
 let lock: Promise<boolean> | undefined;
 
@@ -30,16 +56,14 @@ function takeLock(): Promise<boolean> {
 
 /** A closing tab ends the database's worker at once, but lets a write to localStorage finish. */
 const journal: Journal = {
-  read: () => localStorage.getItem(`${fileName()}.unsaved`),
+  read: () => localStorage.getItem(journalKey(files.inUse)),
   write(text) {
-    const key = `${fileName()}.unsaved`;
+    const key = journalKey(files.inUse);
     try {
       if (text === null) localStorage.removeItem(key);
       else localStorage.setItem(key, text);
       return true;
     } catch {
-      // Too large to note. An older note must not outlive the save that follows.
-      localStorage.removeItem(key);
       return false;
     }
   },
@@ -49,11 +73,8 @@ export const database: DatabasePort = {
   async open() {
     if (!isSecureContext) throw new OpenError('insecure');
     if (!(await (lock ??= takeLock()))) throw new OpenError('elsewhere');
-    return connect(fileName());
+    return files.open();
   },
-  async setAside() {
-    // The browser's SQLite cannot rename a file, so the new one takes the other name.
-    localStorage.setItem(FILE_KEY, `chores-${Date.now()}.db`);
-  },
+  replace: files.replace,
   journal,
 };

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
@@ -156,12 +156,10 @@ describe.each(BOTH)('the screens on %s', (os) => {
     await sees(screen, 'The damaged file is kept');
     screen.tap('Start afresh');
     await sees(screen, 'Who shares the chores?');
-    const folder = path.join(phone.folder, 'SQLite');
-    const kept = readdirSync(folder).find((name) => name.includes('damaged'));
-    expect(readFileSync(path.join(folder, kept, 'chores.db'), 'utf8')).toBe('garbage'.repeat(1000));
+    expect(readFileSync(phone.databaseFile, 'utf8')).toBe('garbage'.repeat(1000));
   });
 
-  test('damage that only a save finds offers a fresh start too', async () => {
+  test('damage that only a save finds is mended in one press', async () => {
     const phone = await onboarded(os);
     await phone.add('milk', { assignee: 'A' });
     const screen = await launch(phone, 'milk');
@@ -170,9 +168,12 @@ describe.each(BOTH)('the screens on %s', (os) => {
         throw new Error('database disk image is malformed');
     };
     screen.tap('milk, Sam');
-    await tap(screen, 'Start afresh');
-    await sees(screen, 'The damaged file is kept');
-    screen.tap('Start afresh');
-    await sees(screen, 'Who shares the chores?');
+    await sees(screen, 'Move to a new file');
+    phone.beforeSql = () => {};
+    screen.tap('Move to a new file');
+    await expect.poll(() => existsSync(`${path.dirname(phone.databaseFile)}/1.whole`)).toBe(true);
+    phone.kill();
+    writeFileSync(phone.databaseFile, 'garbage'.repeat(1000));
+    expect((await phone.open()).state.rows).toMatchObject([{ title: 'milk', tick: {} }]);
   });
 });

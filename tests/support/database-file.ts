@@ -1,8 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { prepareDatabase } from '../../src/engine/storage/migrations';
 import { encode, writesOf } from '../../src/engine/storage/rows';
+import { DatabaseFiles } from '../../src/platform/database-files';
 
 /** The engine's connection, on a real SQLite file. `before` sees each statement, and may throw. */
 export function connectFile(file, before = () => {}) {
@@ -15,6 +16,28 @@ export function connectFile(file, before = () => {}) {
       return statement.reader ? statement.all(params) : (statement.run(params), []);
     },
     close: async () => void db.close(),
+  };
+}
+
+/** The database's port on a rig's folder. `rig.file` and `rig.connection` follow the file in use. */
+export function databaseOf(rig) {
+  const pathOf = (file) => path.join(rig.folder, file === 0 ? 'chores.db' : `chores-${file}.db`);
+  const files = new DatabaseFiles({
+    connect: async (file) => connectFile(pathOf(file), (...given) => rig.before.sql(...given)),
+    remove: async (file) => rmSync(pathOf(file)),
+    isMarked: async (file) => existsSync(`${pathOf(file)}.whole`),
+    async mark(file) {
+      await rig.before.sql('-- mark');
+      writeFileSync(`${pathOf(file)}.whole`, '');
+    },
+  });
+  const follow = (connection) => {
+    Object.assign(rig, { connection, file: pathOf(files.inUse) });
+    return connection;
+  };
+  return {
+    open: () => files.open().then(follow),
+    replace: (fill) => files.replace(fill).then(follow),
   };
 }
 

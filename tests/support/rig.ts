@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { compactJson } from '../../src/core/json';
@@ -7,7 +7,7 @@ import { parseSnapshot } from '../../src/core/widget/snapshot';
 import { appendTap, newTap, parseQueue } from '../../src/core/widget/taps';
 import { widgetView } from '../../src/core/widget/view';
 import { Engine } from '../../src/engine/engine';
-import { connectFile, readTable } from './database-file';
+import { databaseOf, readTable } from './database-file';
 import { at, newTask, US } from './home';
 import { readView, TALL } from './widget-lines';
 
@@ -29,11 +29,7 @@ export class Rig {
     now: () => this.now,
     newId: randomUUID,
     locale: () => US,
-    database: {
-      open: async () =>
-        (this.connection = connectFile(this.file, (...given) => this.before.sql(...given))),
-      setAside: async () => renameSync(this.file, `${this.file}.damaged`),
-    },
+    database: databaseOf(this),
     widget: {
       readQueue: async () => this.queue,
       publish: async (snapshot) => {

@@ -138,6 +138,18 @@ describe("what TinyBase's persister gets wrong on its own", () => {
   });
 });
 
+test('every commit waits for the disk, in a new file, a reopened one and a rescued one', async ({
+  rig,
+}) => {
+  const FULL = 2;
+  const synchronous = () => rig.connection.db.pragma('synchronous', { simple: true });
+  expect(synchronous()).toBe(FULL);
+  await rig.restart();
+  expect(synchronous()).toBe(FULL);
+  await rig.engine.rescue();
+  expect(synchronous()).toBe(FULL);
+});
+
 test('old events stay on disk unloaded, and can still be corrected or taken back', async ({
   rig,
 }) => {

@@ -8,7 +8,8 @@ import { prepareDatabase } from './migrations';
 import { oneAtATime } from './one-at-a-time';
 import { OpenError } from './open-error';
 import { createPersister, type GuardedPersister } from './persister';
-import { decode, encode, TABLES, type UnsavedRow } from './rows';
+import { decode, encode, TABLES, writesOf, type UnsavedRow } from './rows';
+import { salvageEvents } from './salvage';
 
 /** Events are loaded this far past the recap's span, so that a small change of clock needs none. */
 const SPARE_SPAN = 24 * HOUR;
@@ -83,6 +84,24 @@ export class Storage {
       }
       this.eventsSince = since;
       return true;
+    });
+  }
+
+  /** Writes the household, and what history can still be read, to a fresh file. */
+  rescue(): Promise<void> {
+    return this.inTurn(async () => {
+      const damaged = this.db;
+      const history = await salvageEvents(damaged);
+      const unsaved = [...this.unsaved.values()];
+      // The last version of a row stands, and only `unsaved` knows of deleted history.
+      const rows = [...[...history, ...writesOf(this.rows)].map(encode), ...unsaved];
+      this.db = await this.database.replace(async (fresh) => {
+        await prepareDatabase(fresh);
+        await createPersister(fresh).save(rows);
+      });
+      this.persister = createPersister(this.db);
+      this.markSaved(unsaved);
+      await damaged.close().catch(() => undefined);
     });
   }
 

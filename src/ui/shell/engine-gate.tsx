@@ -4,7 +4,6 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { Engine } from '../../engine/engine';
 import { OpenError } from '../../engine/storage/open-error';
 import { EngineContext, useDevice } from './context';
-import { StartAfreshContext } from './start-afresh';
 import { StorageFaultScreen } from './storage-fault-screen';
 
 /** Shows its children once the whole household has loaded, and the cause if it cannot be. */
@@ -26,13 +25,9 @@ export function EngineGate({ children }: { children: ReactNode }): ReactNode {
     setOpened(null);
     open(device.startAfresh());
   };
-  return (
-    <StartAfreshContext value={startAfresh}>
-      {opened instanceof OpenError ? (
-        <StorageFaultScreen error={opened} onRetry={() => void reloadAppAsync()} />
-      ) : (
-        opened && <EngineContext value={opened}>{children}</EngineContext>
-      )}
-    </StartAfreshContext>
-  );
+  if (opened instanceof OpenError) {
+    const retry = (): void => void reloadAppAsync();
+    return <StorageFaultScreen error={opened} onRetry={retry} onStartAfresh={startAfresh} />;
+  }
+  return opened && <EngineContext value={opened}>{children}</EngineContext>;
 }

@@ -1,16 +1,12 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../parts/button';
 import { Question } from '../parts/question';
 import { Type } from '../parts/type';
 import { strings } from '../strings';
-import { useProvided } from './context';
 
 const words = strings.storage;
 
-export const StartAfreshContext = createContext<(() => void) | null>(null);
-
-export function StartAfreshButton(): ReactNode {
-  const startAfresh = useProvided(StartAfreshContext);
+export function StartAfreshButton({ onConfirm }: { onConfirm(): void }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -19,7 +15,7 @@ export function StartAfreshButton(): ReactNode {
         <Question
           heading={words.confirmAfresh}
           onDismiss={() => setAsking(false)}
-          answers={<Button kind="danger" label={words.startAfresh} onPress={startAfresh} />}
+          answers={<Button kind="danger" label={words.startAfresh} onPress={onConfirm} />}
         >
           <Type tone="muted">{words.afreshKeeps}</Type>
         </Question>

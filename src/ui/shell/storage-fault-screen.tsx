@@ -16,9 +16,11 @@ function describe(finding: Finding): string {
 export function StorageFaultScreen({
   error,
   onRetry,
+  onStartAfresh,
 }: {
   error: OpenError;
   onRetry(): void;
+  onStartAfresh(): void;
 }): ReactNode {
   return (
     <Message
@@ -28,7 +30,7 @@ export function StorageFaultScreen({
       cause={error.finding ? describe(error.finding) : error.message}
     >
       <Button kind="primary" label={strings.actions.retry} onPress={onRetry} />
-      {error.fault === 'damaged' && <StartAfreshButton />}
+      {error.fault === 'damaged' && <StartAfreshButton onConfirm={onStartAfresh} />}
     </Message>
   );
 }

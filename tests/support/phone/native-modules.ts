@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { renameSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, mkdirSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { sqliteModule } from './sqlite';
@@ -123,8 +122,11 @@ export function expoModules(phone, runtime) {
       this.path = fileURLToPath(uri);
     }
     validatePath() {}
-    rename(name) {
-      renameSync(this.path, path.join(path.dirname(this.path), name));
+    get exists() {
+      return existsSync(this.path);
+    }
+    create() {
+      mkdirSync(this.path);
     }
   }
   const manifest = { name: 'Chores', slug: 'chores', scheme: 'choresfortwo', extra: {} };

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 
@@ -34,6 +34,7 @@ export function sqliteModule({ folder, watch, opened }) {
     NativeDatabase,
     NativeStatement,
     defaultDatabaseDirectory: path.join(folder, 'SQLite'),
+    deleteDatabaseAsync: async (file) => rmSync(file),
     ensureDatabasePathExistsAsync: async (file) =>
       mkdirSync(path.dirname(file), { recursive: true }),
   };

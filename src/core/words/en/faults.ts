@@ -23,9 +23,13 @@ export const faults = {
     },
     startAfresh: 'Start afresh',
     confirmAfresh: 'Start with an empty list?',
-    afreshKeeps: 'The damaged file is kept on this device, under another name.',
+    afreshKeeps: 'The damaged file is kept on this device.',
     saveDamaged:
-      'The file on this device is damaged, so changes are not saved. Share your lists as text to keep a copy, then start afresh and paste them in.',
+      'The file that holds your lists is damaged, so changes are not saved. Everything is still here: move it before you close the app.',
+    rescue: 'Move to a new file',
+    rescuing: 'Moving your lists to a new file. Keep the app open.',
+    rescueFailed: (cause: string): string =>
+      `Your lists could not be moved (${cause}). Keep the app open, check that the device has free space, and try again.`,
     saveFailed: (cause: string): string =>
       `Your latest changes are not saved yet (${cause}). Keep the app open: it keeps trying.`,
     widgetFailed: (cause: string): string =>
