@@ -2,7 +2,7 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { generateSW } from 'workbox-build';
 import { expo } from './expo.mjs';
 
-const ROUTES = ['lists', 'privacy', 'recap', 'settings', 'task', 'widget'];
+const ROUTES = ['away', 'lists', 'privacy', 'recap', 'settings', 'task', 'widget'];
 
 expo(['export', '--platform', 'web', '--output-dir', 'dist']);
 rmSync('dist/metadata.json');

@@ -8,11 +8,14 @@ export const HOUR = 60 * MINUTE;
 /** When a task with a date but no time is due. */
 export const END_OF_DAY: Time = '23:59';
 
-/** An instant together with what the wall clock reads at it. */
-export interface Moment {
-  at: Instant;
+export interface WallClock {
   day: Day;
   time: Time;
+}
+
+/** An instant together with what the wall clock reads at it. */
+export interface Moment extends WallClock {
+  at: Instant;
   /** Minutes from UTC. It changes with the zone, and with the season. */
   offset: number;
 }
@@ -46,4 +49,11 @@ export function plusDays(day: Day, count: number): Day {
 
 export function latestOf(first: Day, ...others: Day[]): Day {
   return others.reduce((latest, day) => (day > latest ? day : latest), first);
+}
+
+/** The next full hour today, and the morning on any other day. */
+export function suggestedTime(day: Day | null, now: WallClock): Time {
+  if (day !== now.day) return '09:00';
+  const hour = Number(now.time.slice(0, 2)) + 1;
+  return hour > 23 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:00`;
 }

@@ -1,9 +1,7 @@
-import { latestOf } from './calendar';
 import type { Command } from './commands/command';
-import { dayOfMonth } from './date-labels';
-import type { Assignee, Day, Locale, Rule, Task } from './model';
+import type { Assignee, Day, Rule, Task } from './model';
 import { asOf } from './repeats';
-import { isSameRule, isYearly, shiftedRule } from './schedule';
+import { isSameRule, shiftedRule } from './schedule';
 import { withSeries, type SeriesEdit } from './series-edit';
 import { ruleProblem, withEdit, type TaskEdit } from './task-edit';
 
@@ -14,21 +12,6 @@ export interface Draft extends Omit<TaskEdit, 'assignee'> {
   rule?: Rule | null;
   /** Whether a new date moves the later times too. */
   movesLater?: boolean;
-}
-
-export const KINDS = ['daily', 'weekly', 'monthly', 'yearly'] as const;
-export type Kind = (typeof KINDS)[number];
-
-export function kindOf(rule: Rule): Kind {
-  return isYearly(rule) ? 'yearly' : rule.kind;
-}
-
-/** The plainest rule of a kind for something that is due on `date`. It has no weekdays yet. */
-export function newRule(kind: Kind, date: Day | null, today: Day, locale: Locale): Rule {
-  if (kind === 'daily') return { kind, every: 1 };
-  if (kind === 'weekly') return { kind, every: 1, weekdays: [], weekStart: locale.firstWeekday };
-  const day = dayOfMonth(latestOf(today, date ?? today));
-  return { kind: 'monthly', every: kind === 'yearly' ? 12 : 1, dayOfMonth: day };
 }
 
 export function ruleIn(draft: Draft, task: Task): Rule | null {

@@ -57,6 +57,16 @@ export function asOf<T extends Chore>(stored: T, today: Day): T {
   return chore.tick ? { ...chore, tick: null } : chore;
 }
 
+/** The repeats among some chores, as they stand today. */
+export function repeatsAmong<T extends Chore>(chores: Iterable<T>, today: Day): Repeating<T>[] {
+  return [...chores].map((chore) => asOf(chore, today)).filter(repeats);
+}
+
+/** The rest that a repeat is taking while the household is away, if it is. */
+export function restOf({ repeat }: Chore, today: Day): Repeat['rest'] {
+  return repeat?.rest && repeat.rest.until > today ? repeat.rest : null;
+}
+
 /** Whether the time that fell on `day` is still to be done. */
 export function isOutstanding(chore: Chore, day: Day): boolean {
   if (!repeats(chore)) return !chore.tick && chore.dueDate !== null && chore.dueDate <= day;

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { DAILY, everyDays, Home, monthly, US, weekly } from '../../tests/support/home';
 import { momentOf } from './calendar';
-import { countsByList } from './list-counts';
 import { bySection, shownRows } from './order';
+import { overviewOf } from './overview';
 import { describeRepeat } from './repeat-words';
 import { rowView } from './row-view';
 
@@ -90,7 +90,7 @@ test.each([
     done,
   ]);
   expect(shownRows(home.rows(), true).map(({ title }) => title)).toEqual([...toDo, 'Friday']);
-  expect(countsByList(home.household, home.today).get(home.listId)).toEqual({
+  expect(overviewOf(home.household, home.today).counts.get(home.listId)).toEqual({
     open: 4,
     due: 2,
     total: 9,

@@ -1,4 +1,4 @@
-import type { Moment } from './calendar';
+import type { WallClock } from './calendar';
 import { dueLabel } from './date-labels';
 import type { Chore, Locale, Names } from './model';
 import { badgesOf, whoseOf, type Badge } from './people';
@@ -23,12 +23,12 @@ export interface RowView {
   label: string;
 }
 
-export function isOverdue({ tick, dueDate, dueTime }: Chore, now: Moment): boolean {
+export function isOverdue({ tick, dueDate, dueTime }: Chore, now: WallClock): boolean {
   if (tick || !dueDate) return false;
   return dueDate < now.day || (dueDate === now.day && dueTime !== null && dueTime < now.time);
 }
 
-function dueWords(chore: Chore, names: Names, now: Moment, locale: Locale): string | null {
+function dueWords(chore: Chore, names: Names, now: WallClock, locale: Locale): string | null {
   const { dueDate, dueTime, assignee, tick, repeat } = chore;
   if (!dueDate) return null;
   const when = dueLabel(dueDate, dueTime, now.day, locale);
@@ -38,7 +38,7 @@ function dueWords(chore: Chore, names: Names, now: Moment, locale: Locale): stri
   return whose ? nextFor(when, whose) : next(when);
 }
 
-export function rowView(chore: Chore, names: Names, now: Moment, locale: Locale): RowView {
+export function rowView(chore: Chore, names: Names, now: WallClock, locale: Locale): RowView {
   const { id, title, tick, repeat } = chore;
   const { assignee } = shownAs(chore, now.day);
   const asks = tick !== null && sectionOf(chore, now.day) === 'comingUp';

@@ -12,6 +12,16 @@ export interface Step {
   command: Command;
 }
 
+/** A missed daily or weekly chore will soon come round again. Missed rent must not be let go. */
+export function canLapse({ repeat }: Task): boolean {
+  return repeat !== null && repeat.rule.kind !== 'monthly';
+}
+
+/** What "Skip missed" would skip, of tasks as they stand today. */
+export function lapsedAmong(tasks: readonly Task[], today: Day): Task[] {
+  return tasks.filter((task) => canLapse(task) && repeats(task) && task.dueDate < today);
+}
+
 /** The steps that apply to a task as it stands today. */
 export function stepsFor(task: Task, today: Day): Step[] {
   const { id: taskId, tick } = task;

@@ -9,6 +9,7 @@ import { takeSnapshot } from '../core/widget/take-snapshot';
 import { parseQueue, tapsAfter } from '../core/widget/taps';
 import { OrderedList } from './ordered-list';
 import type { Ports } from './ports';
+import { readerOf, type Reader } from './reader';
 import { affectsReminders, reconcileReminders } from './reminder-output';
 import { SerialLoop } from './serial-loop';
 import { Storage } from './storage/storage';
@@ -43,8 +44,8 @@ async function failureOf(work: () => Promise<void>): Promise<string | null> {
 
 /** The one write path. Screens, widget taps and notification actions all come through `dispatch`. */
 export class Engine {
-  /** Changed in place. To follow it, subscribe. */
-  readonly household: Household;
+  readonly read: Reader;
+  private readonly household: Household;
   private readonly storage: Storage;
   private readonly ports: Ports;
   private readonly widget: WidgetOutput;
@@ -66,6 +67,7 @@ export class Engine {
     const { household } = storage;
     const now = momentOf(ports.now());
     this.household = household;
+    this.read = readerOf(household);
     this.storage = storage;
     this.ports = ports;
     this.widget = new WidgetOutput(ports.widget);

@@ -102,7 +102,7 @@ export class Rig {
   }
 
   setDone = (taskId, done = true) => this.do({ type: 'setDone', taskIds: [taskId], done });
-  task = (id) => this.engine.household.tasks.get(id);
+  task = (id) => this.engine.read.task(id);
   stored = (table) => readTable(this.file, table);
 
   queueTap(taskId, done) {

@@ -1,21 +1,20 @@
 import { HOUR, latestOf, plusDays } from '../calendar';
 import { tasksNamed } from '../household';
-import type { Day, Repeat, Task } from '../model';
-import { asOf, isOutstanding, onSlot, repeats, slotAfter, type Repeating } from '../repeats';
+import type { Repeat, Task } from '../model';
+import {
+  asOf,
+  isOutstanding,
+  onSlot,
+  repeatsAmong,
+  restOf,
+  slotAfter,
+  type Repeating,
+} from '../repeats';
 import { fittingDay } from '../schedule';
 import { NOTHING, putTask, type CommandOf, type Context, type Outcome } from './command';
 
-function repeatsAmong(tasks: Iterable<Task>, today: Day): Repeating<Task>[] {
-  return [...tasks].map((task) => asOf(task, today)).filter(repeats);
-}
-
 function resting(task: Repeating<Task>, rest: Repeat['rest']): Repeating<Task> {
   return { ...task, snooze: null, repeat: { ...task.repeat, rest } };
-}
-
-/** The rest that a repeat is taking while the household is away, if it is. */
-export function restOf({ repeat }: Task, today: Day): Repeat['rest'] {
-  return repeat?.rest && repeat.rest.until > today ? repeat.rest : null;
 }
 
 /** Moves repeats past a day, with no credit and no change of turn. */

@@ -16,6 +16,8 @@ export interface DateFieldProps {
   /** Opens its picker as it appears, where the system allows that. */
   opensAtOnce?: boolean;
   onChange(value: string): void;
+  /** In a browser the field takes the focus. This says when its picker is done with it. */
+  onPicked?(): void;
 }
 
 /** A time is shown on this day, on which no zone changes its clocks. */

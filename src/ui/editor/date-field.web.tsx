@@ -1,4 +1,11 @@
-import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 import { TARGET, TYPE, usePalette } from '../theme/theme';
 import type { DateFieldProps } from './date-field';
 
@@ -11,8 +18,9 @@ export function DateField({
   value,
   opensAtOnce,
   onChange,
+  onPicked,
 }: DateFieldProps): ReactNode {
-  const { ink, ground } = usePalette();
+  const { ink, control } = usePalette();
   const input = useRef<HTMLInputElement>(null);
   // What is typed so far, for as long as it is no whole date or time.
   const [partial, setPartial] = useState<string | null>(null);
@@ -21,6 +29,16 @@ export function DateField({
     input.current?.focus();
     if (navigator.userActivation.isActive) input.current?.showPicker();
   }, [opensAtOnce]);
+
+  const isTyping = useRef(false);
+  const onCommit = useEffectEvent(() => isTyping.current || onPicked?.());
+  useEffect(() => {
+    // React's own change event also fires at each click inside a picker that is still open.
+    const field = input.current;
+    const listener = (): void => void onCommit();
+    field?.addEventListener('change', listener);
+    return () => field?.removeEventListener('change', listener);
+  }, []);
 
   const style: CSSProperties = {
     font: `600 ${TYPE.body.fontSize}px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif`,
@@ -31,7 +49,7 @@ export function DateField({
     border: 0,
     borderRadius: 10,
     color: ink,
-    background: ground,
+    background: control,
   };
   return (
     <input
@@ -45,6 +63,8 @@ export function DateField({
         setPartial(target.validity.valid ? null : target.value);
         if (target.validity.valid) onChange(target.value);
       }}
+      onKeyDown={() => (isTyping.current = true)}
+      onPointerDown={() => (isTyping.current = false)}
       onBlur={() => setPartial(null)}
       style={style}
     />

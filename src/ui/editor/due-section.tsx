@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { END_OF_DAY, plusDays, type Moment } from '../../core/calendar';
+import { plusDays, suggestedTime } from '../../core/calendar';
 import { ruleIn, startsRule } from '../../core/draft';
-import type { Day, Time } from '../../core/model';
+import type { Day } from '../../core/model';
 import { Choices } from '../parts/choices';
 import { Line, Section } from '../parts/section';
 import { Toggle } from '../parts/toggle';
@@ -13,13 +13,6 @@ import { ReminderChoices } from './reminder-choices';
 
 const words = strings.editor;
 const PICK = 'pick';
-
-/** The next full hour today, and the morning on any other day. */
-function suggestedTime(day: Day | null, now: Moment): Time {
-  if (day !== now.day) return '09:00';
-  const hour = Number(now.time.slice(0, 2)) + 1;
-  return hour > 23 ? END_OF_DAY : `${String(hour).padStart(2, '0')}:00`;
-}
 
 /** Whether this time is off the series' day, which the later ones could follow. */
 function couldMoveLater({ current, draft }: DraftProps): boolean {

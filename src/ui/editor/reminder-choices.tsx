@@ -8,6 +8,7 @@ import { Touch } from '../parts/touch';
 import { Type } from '../parts/type';
 import { strings } from '../strings';
 import type { DraftProps } from './draft';
+import { ReminderWarning } from './reminder-warning';
 
 const words = strings.editor;
 
@@ -43,6 +44,7 @@ export function ReminderChoices({ result, now, change }: DraftProps): ReactNode 
         chosen={reminderOffsetMin}
         onChoose={(offset) => change({ reminderOffsetMin: offset })}
       />
+      {reminderOffsetMin !== null && <ReminderWarning />}
       {hasPassed && (
         <Type variant="caption" tone="muted" aria-live="polite" style={styles.aside}>
           {words.reminderPassed}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { dayLabel } from '../../core/date-labels';
-import { KINDS, ruleIn, type Kind } from '../../core/draft';
+import { ruleIn } from '../../core/draft';
+import { KINDS, type Kind } from '../../core/drafting';
 import { LIMITS, type Locale, type Rule } from '../../core/model';
 import { assigneeLabel } from '../../core/people';
 import { describeRepeat } from '../../core/repeat-words';

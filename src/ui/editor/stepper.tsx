@@ -14,7 +14,7 @@ const useStyles = themed((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: 10,
-    backgroundColor: palette.ground,
+    backgroundColor: palette.control,
   },
   number: {
     ...TYPE.strong,

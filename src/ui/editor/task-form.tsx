@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { commandFor, drafted } from '../../core/draft';
+import { commandFor, drafted, type Draft } from '../../core/draft';
+import { startDrafting, withChange, withKind, type Kind } from '../../core/drafting';
 import { isSameJson } from '../../core/json';
 import type { Task } from '../../core/model';
 import type { Refusal } from '../../core/refusal';
@@ -22,7 +23,6 @@ import { DueSection } from './due-section';
 import { ListSection } from './list-section';
 import { RepeatSection } from './repeat-section';
 import { StepButtons } from './step-buttons';
-import { useDraft } from './use-draft';
 import { useLeaving } from './use-leaving';
 
 const words = strings.editor;
@@ -37,12 +37,16 @@ export function TaskForm({ stored }: { stored: Task }): ReactNode {
   const { askOnce } = useNotificationAccess();
   const { settings, lists, now, locale } = useEngineState((state) => state);
   const current = asOf(stored, now.day);
-  const { draft, kind, change, chooseKind } = useDraft(current, now.day, locale);
+  const [drafting, setDrafting] = useState(() => startDrafting(current));
   const [wasRefused, setRefused] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const form = useRef<View>(null);
   const repeatSection = useRef<View>(null);
 
+  const { draft, kind } = drafting;
+  const change = (changed: Draft): void => setDrafting((before) => withChange(before, changed));
+  const chooseKind = (chosen: Kind | null): void =>
+    setDrafting(withKind(drafting, chosen, current, now.day, locale));
   const saved = drafted(stored, draft, now.day);
   const result = asOf(saved, now.day);
   const isEdited = !isSameJson(saved, stored) || ruleProblem(draft.rule) !== null;

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode, type RefObject } from 'react';
 import { View, type TextInput } from 'react-native';
 import { IconButton } from '../parts/button';
 import { Problem } from '../parts/type';
@@ -32,22 +32,27 @@ const useStyles = themed((palette) => ({
 }));
 
 interface EntryBarProps {
+  input: RefObject<TextInput | null>;
   onAdded: OnAdded;
+  /** Enter was pressed on an empty field. */
+  onNothingTyped(): void;
 }
 
-export const EntryBar = memo(function EntryBar({ onAdded }: EntryBarProps): ReactNode {
+export const EntryBar = memo(function EntryBar(props: EntryBarProps): ReactNode {
+  const { input, onAdded, onNothingTyped } = props;
   const styles = useStyles();
   const palette = usePalette();
   const { text, problem, change, submit, review, inputProps } = useEntry(onAdded);
-  const input = useRef<TextInput>(null);
 
   // The widget's "+" opens the list with this parameter.
   const { add } = useLocalSearchParams();
   useEffect(() => {
     if (!add) return;
+    // Android's Back hides the keyboard but leaves the focus, and focusing again would do nothing.
+    input.current?.blur();
     input.current?.focus();
     router.setParams({ add: undefined });
-  }, [add]);
+  }, [add, input]);
 
   const onPress = (): void => {
     submit();
@@ -68,7 +73,7 @@ export const EntryBar = memo(function EntryBar({ onAdded }: EntryBarProps): Reac
           enterKeyHint="done"
           value={text}
           onChangeText={change}
-          onSubmit={submit}
+          onSubmit={text === '' ? onNothingTyped : submit}
           style={[styles.input, problem !== null && styles.refused]}
         />
         <IconButton

@@ -19,20 +19,25 @@ function useMenuItems(): () => MenuItem[] {
     const { settings, rows } = engine.state;
     const listId = settings.activeListId;
 
-    const tidying: MenuItem[] = [];
-    if (rows.some((task) => task.tick && !task.repeat)) {
-      const onPress = (): void =>
-        act({ type: 'reopen', taskIds: rows.map(({ id }) => id) }, strings.notices.unticked);
-      tidying.push({ label: words.untickAll, icon: 'undo', startsGroup: true, onPress });
+    const extras: MenuItem[] = [];
+    const taskIds = rows.filter(({ tick, repeat }) => tick && !repeat).map(({ id }) => id);
+    if (taskIds.length > 0) {
+      const untick = (): void => void act({ type: 'reopen', taskIds }, strings.notices.unticked);
+      const clear = (): void =>
+        void act({ type: 'clearCompleted', listId }, strings.notices.cleared);
+      extras.push(
+        { label: words.untickAll, icon: 'undo', onPress: untick },
+        { label: words.clearCompleted, icon: 'trash', onPress: clear },
+      );
     }
-    if (rows.some((task) => task.tick && !task.repeat)) {
-      const onPress = (): void => act({ type: 'clearCompleted', listId }, strings.notices.cleared);
-      tidying.push({ label: words.clearCompleted, icon: 'trash', onPress });
+    if (engine.read.overview(engine.state).repeats > 0) {
+      const onPress = (): void => router.navigate('/away');
+      extras.push({ label: strings.away.menu, icon: 'suitcase', onPress });
     }
 
     return [
       ...shareItems(),
-      ...tidying,
+      ...extras.map((item, index) => ({ ...item, startsGroup: index === 0 })),
       {
         label: strings.recap.heading,
         icon: 'chart',

@@ -1,13 +1,23 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Button } from '../parts/button';
+import { Message } from '../parts/message';
 import { Screen } from '../parts/page';
+import { QuickChoices } from '../set-up/quick-choices';
+import { SuggestedChores } from '../set-up/suggested-chores';
+import { useEngineState } from '../shell/context';
+import { useTask } from '../shell/household';
+import { LatestNotice } from '../shell/notices';
+import { strings } from '../strings';
 import { AdSlot, useFingerWatch } from './ad-slot';
 import { EntryBar } from './entry-bar';
-import { ListBody } from './list-body';
 import { ListChips } from './list-chips';
 import { ListMenu } from './list-menu';
 import { PermissionBanner } from './permission-banner';
 import { SortBar } from './sort-bar';
+import { TaskList } from './task-list';
+import { TickedQuestion } from './ticked-question';
+import { useSettingUp } from './use-setting-up';
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -16,9 +26,15 @@ const styles = StyleSheet.create({
 
 export function ListScreen(): ReactNode {
   const [fingers, touchHandlers] = useFingerWatch();
-  // A new object each time, so that the list can tell one addition from the next.
-  const [added, setAdded] = useState<{ id: string } | null>(null);
-  const onAdded = useCallback(([id = '']: readonly string[]) => setAdded({ id }), []);
+  const entry = useRef<TextInput>(null);
+  const { spotlight, offer, onAdded, suggest, follow, withdraw, stopTyping } = useSettingUp();
+  const isEmpty = useEngineState(({ rows }) => rows.length === 0);
+  // A second list is as likely to be for shopping, so it suggests chores only when asked.
+  const isOnlyList = useEngineState(({ lists }) => lists.length === 1);
+  const isSuggesting = offer === 'suggestions' || (isEmpty && isOnlyList);
+  const added = useTask((offer === 'quickChoices' && spotlight?.id) || '');
+  const chosen = added?.tick ? undefined : added;
+
   return (
     <Screen>
       <View style={styles.fill} {...touchHandlers}>
@@ -27,10 +43,27 @@ export function ListScreen(): ReactNode {
           <ListMenu />
         </View>
         <SortBar />
-        <ListBody added={added} />
+        {isEmpty ? (
+          <Message icon="pencil" text={strings.list.empty}>
+            {!isSuggesting && <Button label={strings.suggestions.show} onPress={() => suggest()} />}
+          </Message>
+        ) : (
+          <TaskList spotlight={spotlight} chosenId={chosen?.id} onDrag={stopTyping} />
+        )}
         <PermissionBanner />
+        <LatestNotice isInList />
+        {isSuggesting && <SuggestedChores onAdded={suggest} onFinish={withdraw} />}
+        {chosen && (
+          <QuickChoices
+            key={chosen.id}
+            task={chosen}
+            onChanged={follow}
+            onPicked={() => entry.current?.focus()}
+          />
+        )}
+        <EntryBar input={entry} onAdded={onAdded} onNothingTyped={stopTyping} />
         <AdSlot fingers={fingers} />
-        <EntryBar onAdded={onAdded} />
+        <TickedQuestion />
       </View>
     </Screen>
   );

@@ -1,18 +1,26 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
-import { FlatList, Platform, useWindowDimensions, type ListRenderItem } from 'react-native';
-import type { Task } from '../../core/model';
-import { firstIndexWhere } from '../../core/order';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
-import { useTextScale } from '../theme/text-scale';
-import { COLUMN_WIDTH, GUTTER, RADIUS, themed } from '../theme/theme';
-import { rowOffsets } from './row-layout';
+import { useSurroundings } from '../shell/household';
+import { GUTTER, RADIUS, themed } from '../theme/theme';
+import { AwayOffer } from './away-offer';
+import { DividerRow } from './divider-row';
+import { isTask, listItems, type ListItem } from './list-items';
+import { SwipeArea } from './swipe-to-delete';
 import { TaskRow } from './task-row';
+import { useReveal, type Spotlight } from './use-reveal';
 import { useRowActions } from './use-row-actions';
 import { WidgetHint } from './widget-hint';
 
 const useStyles = themed((palette) => ({
-  list: { flex: 1, marginHorizontal: GUTTER, marginBottom: 4, borderRadius: RADIUS },
+  list: {
+    flex: 1,
+    marginHorizontal: GUTTER,
+    marginBottom: 4,
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
   // The first row's rule falls outside the list.
   rows: {
     marginTop: -1,
@@ -22,72 +30,63 @@ const useStyles = themed((palette) => ({
   },
 }));
 
-/** The least that the chips, the sort bar and the entry field take from the window. */
-const CHROME_HEIGHT = 160;
+/** A row that is ticked must not take the list along as it sinks. */
+const STAYS_PUT = { disabled: true };
 
-/** Without this untyped flag, FlatList renders every cell again whenever it renders. */
-const KEEPS_CELLS = { strictMode: true };
-
-/** A phone scrolls ahead of its JavaScript, so it needs more rows ready. */
-const SCREENS_DRAWN = Platform.select({ web: 2, default: 5 });
-
-/** The rows know their own heights, so they need no view around them to be measured by. */
-const BareCell = ({ children }: { children: ReactNode }): ReactNode => children;
-
-const keyOf = (task: Task): string => task.id;
+const keyOf = ({ id }: ListItem): string => id;
+const typeOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
 
 interface TaskListProps {
-  rows: readonly Task[];
-  added: { id: string } | null;
+  spotlight: Spotlight | null;
+  /** The task that the quick choices are for. */
+  chosenId: string | undefined;
+  onDrag(): void;
 }
 
-export function TaskList({ rows, added }: TaskListProps): ReactNode {
+export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactNode {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, COLUMN_WIDTH) - 2 * GUTTER;
-  const textScale = useTextScale();
-  const room = useMemo(() => ({ width, textScale }), [width, textScale]);
-  const offsets = useMemo(() => rowOffsets(rows, room), [rows, room]);
+  const surroundings = useSurroundings();
+  const today = surroundings.now.day;
+  const rows = useEngineState((state) => state.rows);
+  const settings = useEngineState((state) => state.settings);
+  const items = useMemo(
+    () => listItems(rows, today, settings, chosenId),
+    [rows, today, settings, chosenId],
+  );
+
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const reveal = useReveal(list, items, spotlight);
   const [menu, showMenu] = usePopupMenu();
-  const actions = useRowActions(showMenu);
-  const listId = useEngineState((state) => state.settings.activeListId);
-
-  const list = useRef<FlatList<Task>>(null);
-  const revealed = useRef(added);
-  useLayoutEffect(() => {
-    if (revealed.current === added) return;
-    revealed.current = added;
-    const index = rows.findIndex((task) => task.id === added?.id);
-    if (index >= 0) list.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
-  }, [added, rows]);
-
-  const renderItem = useCallback<ListRenderItem<Task>>(
-    ({ item }) => <TaskRow task={item} room={room} actions={actions} />,
-    [room, actions],
+  const actions = useRowActions(list, showMenu);
+  const renderItem = useCallback<ListRenderItem<ListItem>>(
+    ({ item }) =>
+      isTask(item) ? (
+        <TaskRow task={item} isChosen={item.id === chosenId} {...{ surroundings, actions }} />
+      ) : (
+        <DividerRow divider={item} />
+      ),
+    [surroundings, actions, chosenId],
   );
 
   return (
-    <>
-      <FlatList
-        key={listId}
+    <SwipeArea style={styles.list}>
+      <FlashList
+        key={settings.activeListId}
         ref={list}
-        data={rows}
+        data={items}
         keyExtractor={keyOf}
+        getItemType={typeOf}
         renderItem={renderItem}
-        CellRendererComponent={BareCell}
-        getItemLayout={(_rows, index) => {
-          const [offset = 0, next = 0] = offsets.slice(index, index + 2);
-          return { index, offset, length: next - offset };
-        }}
-        initialNumToRender={firstIndexWhere(offsets, (top) => top > window.height - CHROME_HEIGHT)}
+        drawDistance={250}
+        maintainVisibleContentPosition={STAYS_PUT}
+        ListHeaderComponent={AwayOffer}
         ListFooterComponent={WidgetHint}
-        windowSize={SCREENS_DRAWN}
-        {...KEEPS_CELLS}
+        onCommitLayoutEffect={reveal}
+        onScrollBeginDrag={onDrag}
         keyboardShouldPersistTaps="handled"
-        style={styles.list}
         contentContainerStyle={styles.rows}
       />
       {menu}
-    </>
+    </SwipeArea>
   );
 }

@@ -1,52 +1,96 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { useMemo, type RefObject } from 'react';
 import type { View } from 'react-native';
-import { ASSIGNEES, type Task } from '../../core/model';
-import { assigneeLabel } from '../../core/people';
-import type { ShowMenu } from '../parts/popup-menu';
+import type { Task } from '../../core/model';
+import { stepsFor, type StepName } from '../../core/steps';
+import type { IconName } from '../parts/icon-paths';
+import type { MenuItem, ShowMenu } from '../parts/popup-menu';
 import { useDevice, useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
+import { useStep } from '../shell/use-step';
 import { strings } from '../strings';
+import { assigneeItems } from './assignee-items';
+import { listItems, type ListItem } from './list-items';
 import { useRowMotion } from './row-motion';
 
 export interface RowActions {
   toggle(task: Task): void;
+  /** Asks what the circle of a repeat that was ticked on an earlier day should do. */
+  ask(task: Task): void;
   edit(task: Task): void;
   assign(task: Task, from: View | null): void;
-  remove(taskId: string): void;
+  offerSteps(task: Task, from: View | null): void;
+  remove(task: Task): void;
 }
 
+const STEP_ICONS: Record<StepName, IconName> = {
+  doneEarly: 'check',
+  doneYesterday: 'check',
+  untick: 'undo',
+  tomorrow: 'calendar',
+  skip: 'skip',
+  skipNext: 'skip',
+};
+
 /** One object for all rows and for the life of the list, so that no row renders on its account. */
-export function useRowActions(showMenu: ShowMenu): RowActions {
+export function useRowActions(
+  list: RefObject<FlashListRef<ListItem> | null>,
+  showMenu: ShowMenu,
+): RowActions {
   const engine = useEngine();
   const { tickFeedback } = useDevice();
   const act = useAct();
+  const takeStep = useStep();
   const animateNextMove = useRowMotion();
 
-  return useMemo(
-    (): RowActions => ({
-      toggle({ id: taskId, title, tick }) {
-        const vanishes = !tick && engine.state.settings.hideCompleted;
+  return useMemo((): RowActions => {
+    /** The notice for a change that has just taken a row off the screen, or null if it has not. */
+    const ifOutOfSight = (task: Task, notice: string): string | null => {
+      const { rows, now, settings } = engine.state;
+      const index = listItems(rows, now.day, settings).findIndex(({ id }) => id === task.id);
+      const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+      return index >= startIndex && index <= endIndex ? null : notice;
+    };
+    const remove = (task: Task): void => {
+      animateNextMove();
+      act({ type: 'deleteTasks', taskIds: [task.id] }, () => strings.notices.deleted(task.title));
+    };
+
+    return {
+      toggle(task) {
+        const say = task.tick ? strings.steps.notices.untick : strings.notices.ticked;
         tickFeedback();
         animateNextMove();
-        const say = vanishes ? (): string => strings.notices.ticked(title) : undefined;
-        act({ type: 'setDone', taskIds: [taskId], done: !tick }, say);
+        act({ type: 'setDone', taskIds: [task.id], done: !task.tick }, () =>
+          ifOutOfSight(task, say(task.title)),
+        );
       },
+      ask: ({ id }) => router.setParams({ ask: id }),
       edit: ({ id }) => router.navigate({ pathname: '/task', params: { id } }),
       assign(task, from) {
-        const items = ASSIGNEES.map((assignee) => ({
-          label: assigneeLabel(assignee, engine.state.settings, engine.state.locale),
-          checked: assignee === task.assignee,
-          onPress: (): void => act({ type: 'editTask', taskId: task.id, edit: { assignee } }),
-        }));
+        const items = assigneeItems(task, engine.state, (command, notice) =>
+          act(command, () => notice ?? ifOutOfSight(task, strings.notices.assigned(task.title))),
+        );
         showMenu(from, strings.editor.assignee, items);
       },
-      remove(id) {
-        const title = engine.household.tasks.get(id)?.title ?? '';
-        animateNextMove();
-        act({ type: 'deleteTasks', taskIds: [id] }, () => strings.notices.deleted(title));
+      offerSteps(task, from) {
+        const steps = stepsFor(task, engine.state.now.day).map((step): MenuItem => ({
+          label: strings.steps.labels[step.name],
+          icon: STEP_ICONS[step.name],
+          onPress: () => takeStep(step, task),
+        }));
+        showMenu(from, task.title, [
+          ...steps,
+          {
+            label: strings.actions.delete,
+            icon: 'trash',
+            startsGroup: steps.length > 0,
+            onPress: () => remove(task),
+          },
+        ]);
       },
-    }),
-    [act, animateNextMove, engine, showMenu, tickFeedback],
-  );
+      remove,
+    };
+  }, [act, animateNextMove, engine, list, showMenu, takeStep, tickFeedback]);
 }

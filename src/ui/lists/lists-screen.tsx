@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { countsByList, type ListCounts } from '../../core/list-counts';
+import type { ListCounts } from '../../core/overview';
 import type { ChoreList } from '../../core/model';
 import { Touch } from '../parts/touch';
 import { Button, IconButton } from '../parts/button';
@@ -9,6 +9,7 @@ import { goBack, Page } from '../parts/page';
 import { Section } from '../parts/section';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { useOverview } from '../shell/household';
 import { strings } from '../strings';
 import { themed } from '../theme/theme';
 import { DeleteQuestion, RenameQuestion } from './list-questions';
@@ -42,9 +43,9 @@ function NewList(): ReactNode {
 
 export function ListsScreen(): ReactNode {
   const styles = useStyles();
-  const { dispatch, household } = useEngine();
-  const { lists, settings, now } = useEngineState((state) => state);
-  const counts = countsByList(household, now.day);
+  const { dispatch } = useEngine();
+  const { lists, settings } = useEngineState((state) => state);
+  const counts = useOverview((overview) => overview.counts);
   const [asking, setAsking] = useState<{ to: 'rename' | 'delete'; list: ChoreList } | null>(null);
   const onClose = (): void => setAsking(null);
   const isOnlyList = lists.length === 1;

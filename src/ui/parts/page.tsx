@@ -10,7 +10,7 @@ const useStyles = themed((palette) => ({
   screen: { flex: 1, backgroundColor: palette.ground },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4, paddingVertical: 8 },
-  heading: { flex: 1 },
+  fill: { flex: 1 },
   content: { flexGrow: 1, padding: GUTTER, paddingTop: 4, gap: 18 },
   footer: {
     flexDirection: 'row',
@@ -42,6 +42,8 @@ interface PageProps {
   heading: string;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** False where the content is a list that does its own scrolling. */
+  scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
   onBack?(): void;
   children: ReactNode;
@@ -51,6 +53,7 @@ interface PageProps {
 export function Page({
   heading,
   footer,
+  scrolls = true,
   scrollRef,
   onBack = goBack,
   children,
@@ -60,18 +63,22 @@ export function Page({
     <Screen>
       <View style={styles.header}>
         <IconButton icon="chevron-left" label={strings.actions.back} onPress={onBack} />
-        <Type variant="title" role="heading" aria-level={1} style={styles.heading}>
+        <Type variant="title" role="heading" aria-level={1} style={styles.fill}>
           {heading}
         </Type>
       </View>
-      <ScrollView
-        ref={scrollRef}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      {scrolls ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.fill]}>{children}</View>
+      )}
       {footer && <View style={styles.footer}>{footer}</View>}
     </Screen>
   );

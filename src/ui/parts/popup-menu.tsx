@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { Platform, View, type Role } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { Touch } from './touch';
@@ -19,12 +19,17 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     gap: 14,
   },
+  heading: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 2 },
   label: { flexGrow: 1, flexShrink: 1 },
   startsGroup: { borderTopWidth: 1, borderColor: palette.line, marginTop: 4, paddingTop: 10 },
 }));
 
 export interface MenuItem {
   label: string;
+  /** For screen readers, where the label leans on a heading. */
+  name?: string;
+  /** Stands above this item and those that follow it. */
+  heading?: string;
   icon?: IconName;
   /** Given for the items of a menu that holds one choice. */
   checked?: boolean;
@@ -47,20 +52,32 @@ function PopupMenu({ label, items, anchor, onClose }: OpenMenu & { onClose(): vo
     <Menu visible anchor={anchor} onDismiss={onClose} contentStyle={styles.sheet}>
       <View role="menu" aria-label={label} style={styles.items}>
         {items.map((item, index) => (
-          <Touch
-            key={index}
-            role={item.checked === undefined ? 'menuitem' : CHOICE_ROLE}
-            aria-checked={item.checked}
-            style={[styles.item, item.startsGroup && styles.startsGroup]}
-            onPress={() => {
-              onClose();
-              item.onPress();
-            }}
-          >
-            {item.icon && <Icon name={item.icon} color={palette.muted} size={20} />}
-            <Type style={styles.label}>{item.label}</Type>
-            {item.checked && <Icon name="check" color={palette.accent} size={20} weight={2.4} />}
-          </Touch>
+          <Fragment key={index}>
+            {item.heading && (
+              <Type
+                variant="captionStrong"
+                tone="muted"
+                aria-hidden
+                style={[styles.heading, index > 0 && styles.startsGroup]}
+              >
+                {item.heading}
+              </Type>
+            )}
+            <Touch
+              aria-label={item.name}
+              role={item.checked === undefined ? 'menuitem' : CHOICE_ROLE}
+              aria-checked={item.checked}
+              style={[styles.item, item.startsGroup && styles.startsGroup]}
+              onPress={() => {
+                onClose();
+                item.onPress();
+              }}
+            >
+              {item.icon && <Icon name={item.icon} color={palette.muted} size={20} />}
+              <Type style={styles.label}>{item.label}</Type>
+              {item.checked && <Icon name="check" color={palette.accent} size={20} weight={2.4} />}
+            </Touch>
+          </Fragment>
         ))}
       </View>
     </Menu>

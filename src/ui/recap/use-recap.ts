@@ -1,6 +1,5 @@
-import { useMemo } from 'react';
 import type { Locale, Names } from '../../core/model';
-import { recapOf, type Recap } from '../../core/recap';
+import type { Recap } from '../../core/recap';
 import { useEngine, useEngineState } from '../shell/context';
 
 export interface RecapView {
@@ -11,11 +10,7 @@ export interface RecapView {
 
 /** The last seven days, following each tick and the clock. */
 export function useRecap(): RecapView {
-  const engine = useEngine();
+  const { read } = useEngine();
   const state = useEngineState((all) => all);
-  return useMemo(() => {
-    const { settings: names, now, locale, lists } = state;
-    const recap = recapOf(engine.household.events.values(), names, now.at, locale, lists);
-    return { recap, names, locale };
-  }, [engine, state]);
+  return { recap: read.recap(state), names: state.settings, locale: state.locale };
 }

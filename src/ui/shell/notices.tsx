@@ -1,93 +1,82 @@
+import { usePathname } from 'expo-router';
 import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import type { Command } from '../../core/commands/command';
-import { Touch } from '../parts/touch';
-import { Type } from '../parts/type';
+import type { Command, Decision } from '../../core/commands/command';
 import { strings } from '../strings';
 import { useTextScale } from '../theme/text-scale';
-import { COLUMN_WIDTH, TARGET, usePalette } from '../theme/theme';
-import { useEngine, useProvided } from './context';
-
-const UNDO_MS = 5000;
-
-const styles = StyleSheet.create({
-  snackbar: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingBottom: 0 },
-  bar: { borderRadius: 12, marginHorizontal: 16 },
-  content: { marginVertical: 0, marginRight: 0 },
-  line: { minHeight: TARGET + 4, flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingVertical: 8, paddingRight: 8 },
-  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 16 },
-});
+import { TARGET } from '../theme/theme';
+import { useEngine, useEngineState, useProvided } from './context';
+import { NoticeBar } from './notice-bar';
 
 interface Notice {
   key: number;
-  at: number;
   text: string;
-  undo?: Command;
+  undo: Decision['undo'];
 }
 
-export type Notify = (text: string, undo?: Command) => void;
+export type Notify = (text: string, undo?: Decision['undo']) => void;
 
 const NotifyContext = createContext<Notify | null>(null);
+const PileContext = createContext<[Notice[], (notices: Notice[]) => void] | null>(null);
 let lastKey = 0;
 
 export function useNotify(): Notify {
   return useProvided(NotifyContext);
 }
 
-/** Shows the latest notice. Undoing it uncovers the one before, so quick changes all come back. */
-export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
-  const { dispatch } = useEngine();
-  const { ground, accentSoft } = usePalette();
-  const aboveFooter = { bottom: TARGET + 20 * useTextScale() };
-  const [notices, setNotices] = useState<Notice[]>([]);
-  const notify = useCallback<Notify>((text, undo) => {
-    const notice = { key: ++lastKey, at: Date.now(), text, undo };
-    const isLive = (other: Notice): boolean => !!other.undo && notice.at - other.at < UNDO_MS;
-    setNotices((earlier) => [...earlier.filter(isLive), notice]);
-  }, []);
-
+/**
+ * Shows the latest notice. Undoing it uncovers the one before, so quick changes all come back.
+ * The list gives it room of its own, so that it hides no row. Elsewhere it floats.
+ */
+export function LatestNotice({ isInList = false }: { isInList?: boolean }): ReactNode {
+  const { dispatch, read } = useEngine();
+  const notify = useNotify();
+  const [notices, setNotices] = useProvided(PileContext);
   const latest = notices[notices.length - 1];
+  const undo = useEngineState(() =>
+    latest?.undo && read.canUndo(latest.undo) ? latest.undo : null,
+  );
+  const aboveFooter = { bottom: TARGET + 28 * useTextScale() };
+  if ((usePathname() === '/') !== isInList || !latest) return null;
+
   const uncover = (): void => setNotices(notices.slice(0, -1));
-  const undo = (command: Command): void => {
+  const revert = (command: Command): void => {
     uncover();
     const { refusal } = dispatch(command);
     if (refusal) notify(strings.refusals[refusal]);
   };
+  return (
+    <NoticeBar
+      key={latest.key}
+      text={latest.text}
+      place={isInList ? { position: 'relative' } : aboveFooter}
+      onUndo={undo && (() => revert(undo))}
+      onTimeUp={latest.undo ? () => setNotices([]) : uncover}
+    />
+  );
+}
 
+export function NoticeProvider({ children }: { children: ReactNode }): ReactNode {
+  const pile = useState<Notice[]>([]);
+  const [, setNotices] = pile;
+  const notify = useCallback<Notify>(
+    (text, undo) => {
+      const notice = { key: ++lastKey, text, undo };
+      setNotices((earlier) => [...earlier.filter((covered) => covered.undo), notice]);
+    },
+    [setNotices],
+  );
   return (
     <NotifyContext value={notify}>
-      {children}
-      {latest && (
-        <Snackbar
-          key={latest.key}
-          visible
-          duration={UNDO_MS}
-          onDismiss={latest.undo ? () => setNotices([]) : uncover}
-          wrapperStyle={[styles.snackbar, aboveFooter]}
-          style={styles.bar}
-          contentStyle={styles.content}
-        >
-          <View style={styles.line}>
-            <Type variant="note" numberOfLines={3} style={[styles.text, { color: ground }]}>
-              {latest.text}
-            </Type>
-            {latest.undo && (
-              <Touch onPress={() => latest.undo && undo(latest.undo)} style={styles.undo}>
-                <Type variant="label" style={{ color: accentSoft }}>
-                  {strings.actions.undo}
-                </Type>
-              </Touch>
-            )}
-          </View>
-        </Snackbar>
-      )}
+      <PileContext value={pile}>
+        {children}
+        <LatestNotice />
+      </PileContext>
     </NotifyContext>
   );
 }
 
-export type Act = (command: Command, say?: (rowsChanged: number) => string) => void;
+/** `say` may give null, where the change needs no notice after all. */
+export type Act = (command: Command, say?: (tasksChanged: number) => string | null) => Decision;
 
 /** Dispatches a command, and shows either its refusal or what it did, with Undo. */
 export function useAct(): Act {
@@ -95,9 +84,11 @@ export function useAct(): Act {
   const notify = useNotify();
   return useCallback<Act>(
     (command, say) => {
-      const { refusal, undo, taskIds } = dispatch(command);
-      if (refusal) notify(strings.refusals[refusal]);
-      else if (say && taskIds.length > 0) notify(say(taskIds.length), undo);
+      const decision = dispatch(command);
+      const { refusal, undo, taskIds } = decision;
+      const text = refusal ? strings.refusals[refusal] : undo && say?.(taskIds.length);
+      if (text) notify(text, undo);
+      return decision;
     },
     [dispatch, notify],
   );

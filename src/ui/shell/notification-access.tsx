@@ -1,6 +1,5 @@
 import { createContext, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import type { Household } from '../../core/household';
 import type { NotificationAccess } from '../../engine/device';
 import { Button } from '../parts/button';
 import { Question } from '../parts/question';
@@ -19,14 +18,6 @@ const AccessContext = createContext<AccessControl | null>(null);
 
 export function useNotificationAccess(): AccessControl {
   return useProvided(AccessContext);
-}
-
-export function hasReminders({ tasks }: Household, atLeast = 1): boolean {
-  let found = 0;
-  for (const task of tasks.values()) {
-    if (task.reminderOffsetMin !== null && ++found === atLeast) return true;
-  }
-  return false;
 }
 
 /** Android has no prompt for this permission, only a page of its settings. */
@@ -69,7 +60,8 @@ export function NotificationAccessProvider({ children }: { children: ReactNode }
         const given = await notifications.access();
         setAccess(given);
         const wouldBeLate = given.notifications === 'granted' && given.exactAlarms === 'denied';
-        if (wouldBeLate && !hasAskedExact.current && !hasReminders(engine.household, 2)) {
+        const isFirst = engine.read.overview(engine.state).reminders <= 1;
+        if (wouldBeLate && isFirst && !hasAskedExact.current) {
           hasAskedExact.current = true;
           setAskingExact(true);
         }

@@ -80,6 +80,9 @@ export function turboModules(phone, runtime) {
     NativePerformanceCxx: { now: () => performance.now() },
     NativeDOMCxx: {
       measureInWindow: (_node, done) => done(0, 0, 100, 44),
+      // A list measures its window and its rows against themselves.
+      measureLayout: (node, _other, _fail, done) =>
+        done(0, 0, 358, node.props.index >= 0 ? 54 : 600),
       getParentNode: () => null,
     },
     EXDevLauncher: null,

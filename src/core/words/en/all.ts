@@ -6,6 +6,7 @@ import { list } from './list';
 import { pages } from './pages';
 import { privacy } from './privacy';
 import { sharing } from './sharing';
+import { suggestions } from './suggestions';
 import { system } from './system';
 
 export const en = {
@@ -17,5 +18,6 @@ export const en = {
   ...pages,
   ...privacy,
   ...sharing,
+  ...suggestions,
   ...system,
 };
