@@ -1,6 +1,6 @@
 import notifee, { EventType, type Event } from 'react-native-notify-kit';
 import type { Command } from '../core/commands/command';
-import { ACTIONS, carriedBy } from './notification-format';
+import { carriedBy, DONE, SNOOZE } from './notification-format';
 import { openTask } from './opened-task';
 
 const WAKING_EVENTS = [EventType.DELIVERED, EventType.APP_BLOCKED, EventType.CHANNEL_BLOCKED];
@@ -12,12 +12,16 @@ const WAKING_EVENTS = [EventType.DELIVERED, EventType.APP_BLOCKED, EventType.CHA
 export function onNotificationEvent(handle: (command: Command | null) => Promise<void>): void {
   async function onEvent({ type, detail }: Event): Promise<void> {
     const occurrence = carriedBy(detail.notification)?.occurrence;
-    const action = ACTIONS.find(({ id }) => id === detail.pressAction?.id);
+    const action = detail.pressAction?.id;
     if (type === EventType.PRESS && occurrence) openTask(occurrence.taskId);
-    else if (type === EventType.ACTION_PRESS && occurrence && action) {
+    else if (
+      type === EventType.ACTION_PRESS &&
+      occurrence &&
+      (action === DONE || action === SNOOZE)
+    ) {
       const { taskId, day } = occurrence;
       const done = { type: 'setDone', taskIds: [taskId], done: true, countsFor: day } as const;
-      await handle(action.id === 'snooze' ? { type: 'snooze', taskId, day } : done);
+      await handle(action === SNOOZE ? { type: 'snooze', taskId, day } : done);
     } else if (WAKING_EVENTS.includes(type)) await handle(null);
   }
   notifee.onBackgroundEvent(onEvent);

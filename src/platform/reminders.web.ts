@@ -1,6 +1,5 @@
 import { MINUTE } from '../core/calendar';
-import type { HeldReminder } from '../core/reminders/reconcile';
-import type { Reminder } from '../core/reminders/reminder';
+import type { HeldReminder, Reminder } from '../core/reminders/reminder';
 import type { RemindersPort } from '../engine/ports';
 import { openTask } from './opened-task';
 

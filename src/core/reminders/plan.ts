@@ -1,94 +1,80 @@
-import { dayOf, plusDays } from '../calendar';
-import { dueLabel } from '../date-labels';
+import { momentOf } from '../calendar';
 import type { Household } from '../household';
-import type { Day, Instant, Locale, Task } from '../model';
-import { firstIndexWhere } from '../order';
-import { whoseOf } from '../people';
-import { asOf, isOutstanding, occurrences } from '../repeats';
+import type { Instant, Locale, Task } from '../model';
 import { wordsFor } from '../words/catalogue';
-import { fireTime, reminderId, type Reminder } from './reminder';
+import { firingAfter, firstFirings, reminderOf, type Firing } from './firings';
+import type { Reminder } from './reminder';
+import { MOST_PARTS, sumOf } from './summed';
 
-/** Android holds 50 pending notifications for an app, and iOS 64. */
+/** Android holds 50 pending notifications for an app. iOS holds 64, and its widget uses the rest. */
 const PLAN_SIZE = 50;
 
-interface Firing {
-  task: Task;
-  day: Day;
+/** Firings of one minute. */
+interface Batch {
   fireAt: Instant;
-  isSnooze?: true;
+  firings: Firing<Task>[];
 }
 
-function firingFrom(task: Task, from: Day): Firing | null {
-  const day = occurrences(task, from).next().value?.day;
-  const fireAt = day ? fireTime(task, day) : null;
-  return day && fireAt !== null ? { task, day, fireAt } : null;
-}
-
-function firingAfter({ task, day }: Firing): Firing | null {
-  return firingFrom(task, plusDays(day, 1));
-}
-
-function nextFiring(task: Task, now: Instant, today: Day): Firing | null {
-  let firing = firingFrom(task, today);
-  while (firing && firing.fireAt <= now) firing = firingAfter(firing);
-  return firing;
-}
-
-function snoozedFiring(task: Task, now: Instant): Firing | null {
-  const { snooze } = task;
-  if (!snooze || snooze.until <= now || !isOutstanding(task, snooze.day)) return null;
-  // With the clock set back, the reminder itself is ahead again, and takes the snooze's place.
-  if ((fireTime(task, snooze.day) ?? Infinity) > now) return null;
-  return { task, day: snooze.day, fireAt: snooze.until, isSnooze: true };
-}
-
-/** The soonest firings of all tasks. A repeat's next one is only worked out if this one is taken. */
-function soonestFirings(tasks: Iterable<Task>, now: Instant): Firing[] {
-  const today = dayOf(now);
-  const soonest: Firing[] = [];
-  const offer = (firing: Firing | null): void => {
-    if (!firing) return;
-    const isLater = (other: Firing): boolean =>
-      (other.fireAt - firing.fireAt || other.task.seq - firing.task.seq) > 0;
-    soonest.splice(firstIndexWhere(soonest, isLater), 0, firing);
-    soonest.length = Math.min(soonest.length, PLAN_SIZE + 1);
-  };
-
-  for (const stored of tasks) {
-    if (stored.reminderOffsetMin === null) continue;
-    const task = asOf(stored, today);
-    offer(nextFiring(task, now, today));
-    offer(snoozedFiring(task, now));
+function byMinute(firings: readonly Firing<Task>[]): Batch[] {
+  const batches: Batch[] = [];
+  const inOrder = [...firings].sort((a, b) => a.fireAt - b.fireAt || a.chore.seq - b.chore.seq);
+  for (const firing of inOrder) {
+    const last = batches[batches.length - 1];
+    if (last?.fireAt === firing.fireAt) last.firings.push(firing);
+    else batches.push({ fireAt: firing.fireAt, firings: [firing] });
   }
-  // Each offer lands behind the firing that it follows, so the walk comes to it in turn.
-  for (const firing of soonest) if (!firing.isSnooze) offer(firingAfter(firing));
-  return soonest;
+  return batches;
 }
 
-function reminderOf({ task, day, fireAt }: Firing, household: Household, locale: Locale): Reminder {
-  const occurrence = { taskId: task.id, day };
-  const details = [
-    household.lists.get(task.listId)?.title,
-    whoseOf(asOf(task, day).assignee, household.settings, locale),
-    dueLabel(day, task.dueTime, dayOf(fireAt), locale),
-  ];
-  const body = details.filter(Boolean).join(' · ');
-  return { id: reminderId(occurrence), fireAt, title: task.title, body, occurrence };
+/** A slot each for as many as have room, and the last slot for all the rest. */
+function spread({ fireAt, firings }: Batch, room: number): Batch[] {
+  const alone = Math.min(firings.length, room) - 1;
+  const singles = firings.slice(0, alone).map((firing) => ({ fireAt, firings: [firing] }));
+  return [...singles, { fireAt, firings: firings.slice(alone) }];
+}
+
+function following(batches: readonly Batch[]): Firing<Task>[] {
+  return batches.flatMap(({ firings }) => firings.flatMap((one) => firingAfter(one) ?? []));
+}
+
+/**
+ * Fills the slots with each task's next reminder first, so that dailies cannot crowd out the rent,
+ * and then with the soonest that follow. `missedAt` is the time of the first that got none.
+ */
+function filled(firsts: readonly Batch[], size: number): { slots: Batch[]; missedAt: Instant } {
+  const kept = firsts.slice(0, size);
+  const slots: Batch[] = [];
+  kept.forEach((batch, index) => {
+    const promised = kept.length - index - 1;
+    slots.push(...spread(batch, size - slots.length - promised));
+  });
+
+  let waiting = byMinute(following(kept));
+  for (let next; slots.length < size && (next = waiting.shift());) {
+    slots.push(...spread(next, size - slots.length));
+    waiting = byMinute([...waiting.flatMap(({ firings }) => firings), ...following([next])]);
+  }
+  const missedAt = Math.min(firsts[size]?.fireAt ?? Infinity, waiting[0]?.fireAt ?? Infinity);
+  return { slots, missedAt };
 }
 
 /** The notifications that the system should hold, soonest first. */
 export function plannedReminders(household: Household, now: Instant, locale: Locale): Reminder[] {
-  const firings = soonestFirings(household.tasks.values(), now);
-  const isCutShort = firings.length > PLAN_SIZE;
-  return firings.slice(0, PLAN_SIZE).map((firing, index) =>
-    // A notice of its own, because a tick on the widget could cancel one that rode on a reminder.
-    isCutShort && index === PLAN_SIZE - 1
-      ? {
-          id: 'open-app',
-          fireAt: firing.fireAt,
-          ...wordsFor(locale).reminders.openApp,
-          occurrence: null,
-        }
-      : reminderOf(firing, household, locale),
+  const { tasks, lists, settings } = household;
+  const moment = momentOf(now);
+  const firsts = byMinute([...tasks.values()].flatMap((task) => firstFirings(task, moment)));
+  const whole = filled(firsts, PLAN_SIZE);
+  const { slots, missedAt } = whole.missedAt === Infinity ? whole : filled(firsts, PLAN_SIZE - 1);
+
+  const worded = (firing: Firing<Task>): Reminder =>
+    reminderOf(firing, { ...settings, listTitle: lists.get(firing.chore.listId)?.title, locale });
+  const plan = slots.map(({ fireAt, firings }) =>
+    sumOf(firings.slice(0, MOST_PARTS).map(worded), { count: firings.length, fireAt }, locale),
   );
+  if (missedAt < Infinity) {
+    // A notice of its own, because a tick on the widget could cancel one that rode on a reminder.
+    const { openApp } = wordsFor(locale).reminders;
+    plan.push({ id: 'open-app', fireAt: missedAt, ...openApp, occurrence: null });
+  }
+  return plan.sort((a, b) => a.fireAt - b.fireAt);
 }

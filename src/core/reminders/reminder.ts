@@ -16,8 +16,16 @@ export interface Reminder {
   fireAt: Instant;
   title: string;
   body: string;
-  /** Null for the closing notice, which asks the user to open the app. */
+  /** Null for a summed reminder, and for the closing notice, which asks the user to open the app. */
   occurrence: Occurrence | null;
+  /** Where it stands for several reminders of one minute that had no room: how many, and the first. */
+  summed?: { count: number; parts: Reminder[] };
+}
+
+/** A notification that the system holds. */
+export interface HeldReminder extends Reminder {
+  /** `stale` is pending, but must be set again: say, since exact alarms were allowed. */
+  state: 'pending' | 'stale' | 'shown';
 }
 
 export function reminderId({ taskId, day }: Occurrence): string {

@@ -1,9 +1,13 @@
-import { remindersEndedBy } from '../../core/reminders/ended';
 import { appendTap, isDoubleTap, newTap, parseQueue, type TapTarget } from '../../core/widget/taps';
 import { choresOn } from '../../core/widget/view';
-import { snapshotIn, type PressResult, type WidgetProps } from './props';
+import { snapshotIn, type WidgetProps } from './props';
+import { remindersAfterPress, type Held, type ReminderResult } from './reminders';
 
-export function press(props: WidgetProps, { taskId, done, row }: TapTarget): PressResult {
+export function press(
+  props: WidgetProps,
+  { taskId, done, row }: TapTarget,
+  held: Held,
+): WidgetProps & Partial<ReminderResult> {
   // The entry's own date is when it was drawn, which may be yesterday.
   const touch = { row, at: Date.now() };
   if (isDoubleTap(props.lastTouch, touch)) return {};
@@ -11,11 +15,8 @@ export function press(props: WidgetProps, { taskId, done, row }: TapTarget): Pre
   const snapshot = snapshotIn(props);
   const taps = parseQueue(props.queue);
   const tap = newTap(`${touch.at}-${Math.random().toString(36).slice(2)}`, taskId, done, touch.at);
-  const chore =
-    snapshot && choresOn(snapshot, [...taps, tap], tap.day).find(({ id }) => id === taskId);
-  return {
-    queue: appendTap(taps, snapshot?.acknowledged ?? null, tap),
-    lastTouch: touch,
-    endedReminders: chore ? remindersEndedBy(chore) : [],
-  };
+  const queued = { queue: appendTap(taps, snapshot?.acknowledged ?? null, tap), lastTouch: touch };
+  if (!snapshot) return queued;
+  const chores = choresOn(snapshot, [...taps, tap], tap.day);
+  return { ...queued, ...remindersAfterPress(tap, chores, snapshot, held) };
 }

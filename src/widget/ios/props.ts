@@ -13,11 +13,6 @@ export interface WidgetProps {
   lastTouch?: { row: number; at: number };
 }
 
-export interface PressResult extends WidgetProps {
-  /** Read by the patched intent, which removes these notifications. */
-  endedReminders?: string[];
-}
-
 let parsed: { json?: string; snapshot: Snapshot | null } = { snapshot: null };
 
 /** Each entry of a timeline is drawn from the same text, and the extension has only 30 MB. */

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import vm from 'node:vm';
 import { extensionBundle } from './build';
 import { contextOn } from './clock';
@@ -102,13 +103,34 @@ export class IosExtension {
   render = (environment) => this.call('__expoWidgetRender', environment);
 
   press(target, environment) {
-    const result = this.call('__expoWidgetHandlePress', {
-      ...environment,
-      target,
-      pressed: target,
-    });
-    this.pressed = storable({ ...this.pressed, ...result });
-    this.phone.notifications.remove(result.endedReminders ?? []);
+    const { notifications } = this.phone;
+    const carried = (held) =>
+      [...held.values()].map(({ notification }) => notification.data.reminder);
+    const held = { pending: carried(notifications.pending), shown: carried(notifications.shade) };
+    const given = { ...environment, target, pressed: target, held };
+    const result = storable(this.call('__expoWidgetHandlePress', given));
+    const { endedReminders = [], addedReminders = [], ...kept } = result;
+    this.pressed = { ...this.pressed, ...kept };
+    notifications.remove(endedReminders);
+    // Without permission the system refuses, and the extension does not listen.
+    if (notifications.permission === 1) addedReminders.forEach((added) => this.add(added));
     this.reload();
+  }
+
+  /** The system goes by the request itself, and react-native-notify-kit by its userInfo. */
+  add({ id, title, body, category, fireAt, userInfo }) {
+    const { __notifee_notification: notification, __notifee_trigger: trigger, ...data } = userInfo;
+    assert.deepEqual(
+      [id, title, body, category, fireAt, data],
+      [
+        notification.id,
+        notification.title,
+        notification.body,
+        notification.ios.categoryId ?? '',
+        trigger.timestamp,
+        notification.data,
+      ],
+    );
+    this.phone.notifications.add(notification, trigger);
   }
 }

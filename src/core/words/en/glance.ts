@@ -2,6 +2,8 @@
 export const glance = {
   appName: 'Chores for Two',
   more: (count: number): string => `+${count} more`,
+  severalReminders: (count: number): string =>
+    count === 1 ? 'A reminder for 1 chore' : `Reminders for ${count} chores`,
   people: {
     you: 'You',
     partner: 'Partner',
