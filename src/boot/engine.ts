@@ -1,19 +1,24 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 import { Engine } from '../engine/engine';
 import type { Ports } from '../engine/ports';
 import { database } from '../platform/database';
-import { followTimeZone, readLocale } from '../platform/locale';
+import { needsNewRuntime, readLocale } from '../platform/locale';
 import { reminders } from '../platform/reminders';
 import { widget } from '../platform/widget';
 
 let opening: Promise<Engine> | null = null;
+let closing: Promise<void> | null = null;
 
 /** Catches up with whatever happened while the app was away: taps, days, permissions, travel. */
 export async function wake(engine: Engine): Promise<void> {
   await engine.refresh();
-  // This may restart the runtime, which would lose what is not yet saved.
-  if (engine.state.saveFailure === null) await followTimeZone();
+  // Android cannot reload without a screen. There, Restart.java sees to it.
+  const canReload = Platform.OS === 'ios' || AppState.currentState === 'active';
+  if (!canReload || !needsNewRuntime()) return;
+  await closeForRestart();
+  await reloadAppAsync('A new zone or language');
 }
 
 const PORTS: Ports = {
@@ -43,6 +48,26 @@ export async function startAfresh(): Promise<void> {
 
 async function ifOpen(work: (engine: Engine) => Promise<void>): Promise<void> {
   await opening?.then(work, () => undefined);
+}
+
+/** Resolves once nothing is left that only this runtime knows, however long the disk is full. */
+async function untilSaved(engine: Engine): Promise<void> {
+  await engine.settled();
+  await new Promise<void>((resolve) => {
+    const check = (): void => void (engine.state.saveFailure === null && resolve());
+    engine.subscribe(check);
+    check();
+  });
+}
+
+/** Saves and closes, since expo-sqlite leaves a database open when its runtime ends. */
+export function closeForRestart(): Promise<void> {
+  return (closing ??= ifOpen(untilSaved).then(() => {
+    const closed = ifOpen((engine) => engine.close());
+    // Nothing may open it again. A widget tap that comes now is retried in the next runtime.
+    opening = new Promise(() => undefined);
+    return closed.catch(() => undefined);
+  }));
 }
 
 widget.onQueued?.(() => ifOpen((engine) => engine.refresh()));

@@ -27,7 +27,9 @@ function App(): ReactNode {
 /** What both phones do as their runtime starts, with or without a screen. */
 export function startPhone(): void {
   onNotificationEvent(async (command) => {
-    const engine = await openEngine();
+    // Android would keep a task that threw waiting. The app shows the failure when it is opened.
+    const engine = await openEngine().catch(() => null);
+    if (!engine) return;
     if (command) engine.dispatch(command);
     await wake(engine);
   });

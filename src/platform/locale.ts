@@ -1,9 +1,9 @@
-import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
 import type { Locale } from '../core/model';
 
-const zoneAtStart = getCalendars()[0].timeZone;
+const zoneAndLanguage = (): string =>
+  `${getCalendars()[0].timeZone} ${getLocales()[0].languageTag}`;
+const atStart = zoneAndLanguage();
 
 export function readLocale(): Locale {
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
@@ -15,12 +15,7 @@ export function readLocale(): Locale {
   };
 }
 
-/**
- * Hermes keeps the time zone that it started in, so a new zone takes a new runtime. On Android,
- * where this must also work with no screen, WidgetClock.java sees to it.
- */
-export async function followTimeZone(): Promise<void> {
-  if (Platform.OS === 'ios' && getCalendars()[0].timeZone !== zoneAtStart) {
-    await reloadAppAsync('The time zone changed');
-  }
+/** Hermes keeps the time zone that it started in, and the screens keep their words. */
+export function needsNewRuntime(): boolean {
+  return zoneAndLanguage() !== atStart;
 }

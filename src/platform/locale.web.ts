@@ -18,4 +18,6 @@ export function readLocale(): Locale {
 }
 
 /** A browser's `Date` follows the system's zone by itself. */
-export async function followTimeZone(): Promise<void> {}
+export function needsNewRuntime(): boolean {
+  return false;
+}

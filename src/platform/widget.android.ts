@@ -23,14 +23,14 @@ export const listOf =
     widgetView(snapshot, [], Date.now(), size);
 
 /** Every drawing is of this, so one that had to wait cannot bring back an older state. */
-let latest = listOf(null);
+let latest: Content | undefined;
 
 /** Drawing makes two bitmaps, so a view that is already up is not drawn again. */
 const drawn = new Map<number, string>();
 
 function viewFor({ width, height }: WidgetInfo): { view: WidgetView; key: string } {
   const size = { width, height: height - SLACK, fontScale: PixelRatio.getFontScale() };
-  const view = latest(size);
+  const view = (latest ?? listOf(null))(size);
   return { view, key: JSON.stringify([view, size]) };
 }
 
@@ -45,6 +45,7 @@ export function draw(info: WidgetInfo): ReturnType<typeof androidWidget> {
 }
 
 export async function redrawAll(): Promise<void> {
+  if (!latest) return;
   for (const info of await getWidgetInfo(WIDGET_NAME)) {
     if (drawn.get(info.widgetId) === viewFor(info).key) continue;
     await requestWidgetUpdateById({ ...info, renderWidget: draw });

@@ -42,6 +42,30 @@ describe('on Android', () => {
   });
 });
 
+test('on Android, leaving the app turns red what fell due while it was open', async () => {
+  const phone = await onboarded('android');
+  await phone.add('Call', { dueDate: '2027-01-06', dueTime: '09:05' });
+  await phone.goTo('2027-01-06 09:10');
+  phone.runtime.become('background');
+  await expect.poll(() => phone.widget().boxes[0].label).toContain('overdue');
+});
+
+test("on iOS, coming and going spends none of the widget's reloads", async () => {
+  const phone = await onboarded('ios');
+  await phone.add('milk');
+  const engine = await phone.open();
+  const { reloadsAsked } = phone.extension;
+  for (const state of ['inactive', 'background', 'active', 'inactive', 'active']) {
+    phone.now += 60_000;
+    phone.runtime.become(state);
+    await sleep(10);
+    await engine.settled();
+  }
+  expect(phone.extension.reloadsAsked).toBe(reloadsAsked);
+  await phone.add('eggs');
+  expect(phone.extension.reloadsAsked).toBeGreaterThan(reloadsAsked);
+});
+
 describe("iOS's timeline", () => {
   async function withDueTimes(...times) {
     const phone = await onboarded('ios');
