@@ -106,7 +106,8 @@ export function appOn(page) {
     async load(household) {
       const unsaved = writesOf(household).map(encode);
       for (let from = 0; from < unsaved.length; from += ROWS_A_LOAD) {
-        const text = journalText(unsaved.slice(from, from + ROWS_A_LOAD));
+        // The time serves as a counter that is ahead of any that the app has saved.
+        const text = journalText(unsaved.slice(from, from + ROWS_A_LOAD), Date.now() * 1000);
         await page.goto('/manifest.json');
         await page.evaluate(([key, value]) => localStorage.setItem(key, value), [JOURNAL, text]);
         await page.goto('/');

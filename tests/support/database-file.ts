@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { prepareDatabase } from '../../src/engine/storage/migrations';
+import { createTables } from '../../src/engine/storage/migrations';
 import { encode, writesOf } from '../../src/engine/storage/rows';
 import { DatabaseFiles } from '../../src/platform/database-files';
 
@@ -41,10 +41,25 @@ export function databaseOf(rig) {
   };
 }
 
+/** Gives a rig a browser's journal, which starts with this text. Its `notes` are all it has held. */
+export function addJournal(rig, text = null) {
+  const journal = {
+    text,
+    notes: [],
+    read: () => journal.text,
+    write(note) {
+      if (note !== null) journal.notes.push(note);
+      journal.text = note;
+      return true;
+    },
+  };
+  return (rig.ports.database.journal = journal);
+}
+
 export async function writeDatabase(file, household) {
   mkdirSync(path.dirname(file), { recursive: true });
   const connection = connectFile(file);
-  await prepareDatabase(connection);
+  await createTables(connection);
   connection.db.transaction(() => {
     for (const write of writesOf(household)) {
       const { id, row } = encode(write);

@@ -82,11 +82,3 @@ export class Home {
     return tasks.sort(listOrder(this.household.settings.sortMode, this.today));
   }
 }
-
-/** The writes that make a household from nothing. */
-export function writesOf({ settings, lists, tasks, events }) {
-  const rows = Object.entries({ lists, tasks, events }).flatMap(([table, map]) =>
-    [...map].map(([id, row]) => ({ table, id, row })),
-  );
-  return [{ table: 'settings', row: settings }, ...rows];
-}

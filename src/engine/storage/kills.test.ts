@@ -1,29 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
-import { buildSync } from 'esbuild';
 import { expect } from 'vitest';
+import { bundleProgram } from '../../../tests/support/program';
 import { test } from '../../../tests/support/rig-test';
-
-const WRITER = path.resolve('node_modules/.cache/endless-writer.mjs');
 
 test('200 kills mid-save lose nothing acknowledged, and part no tick from its event', async ({
   rig,
 }) => {
   await rig.close();
-  buildSync({
-    entryPoints: ['tests/support/endless-writer.ts'],
-    outfile: WRITER,
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: ['better-sqlite3'],
-    alias: { 'expo-sqlite': './tests/support/no-expo-sqlite.ts' },
-  });
+  const program = bundleProgram('endless-writer');
 
   const acknowledged = [];
   for (let run = 0; run < 200; run++) {
-    const writer = spawn(process.execPath, [WRITER, rig.folder, run]);
+    const writer = spawn(process.execPath, [program, rig.folder, run]);
     writer.stdout.on('data', (lines) => acknowledged.push(...String(lines).trim().split('\n')));
     if (run % 2)
       writer.stdout.once('data', () => setTimeout(() => writer.kill('SIGKILL'), run % 5));

@@ -37,7 +37,7 @@ export function createPersister(db: Connection): GuardedPersister {
 
   // The argument is how TinyBase's own auto-save passes changes. It is missing from the types.
   const saveChanges: (changes: [TableChanges, object, 1]) => Promise<unknown> = persisterFor({
-    save: Object.fromEntries(TABLES.map((table) => [table, table])),
+    save: Object.fromEntries([...TABLES, 'journal'].map((table) => [table, table])),
   }).save;
 
   return {

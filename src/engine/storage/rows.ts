@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { Format1TaskSchema } from '../../core/format-1';
 import type { Household, Write } from '../../core/household';
 import { compactJson, parseJson } from '../../core/json';
 import { EventSchema, ListSchema, SettingsSchema, TaskSchema } from '../../core/model';
@@ -11,6 +12,8 @@ const SCHEMAS = {
   tasks: TaskSchema,
   events: EventSchema,
 };
+
+const FORMAT_1_SCHEMAS = { ...SCHEMAS, tasks: Format1TaskSchema };
 
 export type Table = Write['table'];
 export const TABLES = Object.keys(SCHEMAS) as Table[];
@@ -30,7 +33,7 @@ export interface LoadedRow {
 
 /** A row that is changed but not yet saved. Null stands for a deleted one. */
 export interface UnsavedRow {
-  table: Table;
+  table: Table | 'journal';
   id: string;
   row: StoredRow | null;
 }
@@ -50,8 +53,9 @@ export function encode(write: Write): UnsavedRow {
   return { table: write.table, id: rowIdOf(write), row: rowOf(write) };
 }
 
-export function decode({ table, id, json }: LoadedRow): Write {
-  const row = typeof json === 'string' ? parseJson(SCHEMAS[table], json) : null;
+export function decode({ table, id, json }: LoadedRow, format: number): Write {
+  const schema = (format === 1 ? FORMAT_1_SCHEMAS : SCHEMAS)[table];
+  const row = typeof json === 'string' ? parseJson(schema, json) : null;
   if (row === null) throw new OpenError('damaged', { code: 'record', table });
   return { table, id, row } as Write;
 }

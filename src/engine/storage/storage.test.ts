@@ -169,12 +169,13 @@ describe('a file that cannot be trusted is refused and left as it is', () => {
     writeFileSync(file, readFileSync(file).fill('garbage', from, from + 8192));
 
   test.for([
-    ['from a newer version', 'newer', (file) => alter(file, 'PRAGMA user_version = 2')],
+    ['from a newer version', 'newer', (file) => alter(file, 'PRAGMA user_version = 3')],
     ['with a ruined header', 'damaged', (file) => scribble(file, 0)],
     ['with ruined pages', 'damaged', (file) => scribble(file, 4 * 4096)],
     ['cut in half', 'damaged', (file) => truncateSync(file, 40_960)],
     ['cut within its header', 'damaged', (file) => truncateSync(file, 50)],
     ['missing a table', 'damaged', (file) => alter(file, 'DROP TABLE tasks')],
+    ['missing its counter', 'damaged', (file) => alter(file, 'DROP TABLE journal')],
     ['missing its settings', 'damaged', (file) => alter(file, 'DELETE FROM settings')],
     [
       'with an unreadable record',
@@ -195,24 +196,4 @@ describe('a file that cannot be trusted is refused and left as it is', () => {
     await expect(rig.open()).rejects.toMatchObject({ fault });
     expect(readFileSync(rig.file).equals(spoilt)).toBe(true);
   });
-});
-
-test('a change noted in the journal survives a process that never got to save it', async ({
-  rig,
-}) => {
-  let note = null;
-  rig.ports.database.journal = { read: () => note, write: (text) => ((note = text), true) };
-  const [gone, ticked] = await (await rig.restart()).addAll(['gone', 'ticked']);
-  rig.before.sql = () => Promise.reject(new Error('The tab is closing.'));
-  await rig.do({ type: 'deleteTasks', taskIds: [gone] });
-  await rig.setDone(ticked);
-  await rig.close();
-
-  rig.before.sql = () => {};
-  await rig.open();
-  expect([
-    rig.stored('tasks').map(({ title }) => title),
-    rig.stored('events').length,
-    note,
-  ]).toEqual([['ticked'], 1, null]);
 });

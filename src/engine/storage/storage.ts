@@ -3,8 +3,8 @@ import { WritableHousehold, type Household, type Write } from '../../core/househ
 import type { Instant } from '../../core/model';
 import { RECAP_SPAN } from '../../core/recap';
 import type { Connection, DatabasePort } from '../ports';
-import { journalText, journalWrites } from './journal';
-import { prepareDatabase } from './migrations';
+import { counterRow, journalText, parseJournal, savedCounter } from './journal';
+import { createTables, FORMAT, migrate, readFormat } from './migrations';
 import { oneAtATime } from './one-at-a-time';
 import { OpenError } from './open-error';
 import { createPersister, type GuardedPersister } from './persister';
@@ -25,6 +25,8 @@ export class Storage {
   private db: Connection;
   private persister: GuardedPersister;
   private eventsSince: Instant;
+  /** Rises with every change, so that the journal and the file can tell which is the later. */
+  private counter = 0;
 
   /** Hands out the whole household or throws an `OpenError`, and never an empty stand-in. */
   static async open(database: DatabasePort, now: Instant): Promise<Storage> {
@@ -57,18 +59,20 @@ export class Storage {
       const row = encode(write);
       this.rows.apply(write);
       this.unsaved.set(keyOf(row), row);
+      this.counter++;
     }
   }
 
   /** Notes all that is unsaved in the journal, and says whether it is now safe there. */
   journal(): boolean {
-    return this.database.journal?.write(journalText([...this.unsaved.values()])) ?? false;
+    const { database, unsaved, counter } = this;
+    return database.journal?.write(journalText([...unsaved.values()], counter)) ?? false;
   }
 
   save(): Promise<void> {
     return this.inTurn(async () => {
-      const rows = [...this.unsaved.values()];
-      if (rows.length === 0) return;
+      if (this.unsaved.size === 0) return;
+      const rows = this.rowsToSave();
       await this.persister.save(rows);
       this.markSaved(rows);
     });
@@ -80,7 +84,7 @@ export class Storage {
       if (now - RECAP_SPAN >= this.eventsSince) return false;
       const since = now - RECAP_SPAN - SPARE_SPAN;
       for (const row of await this.persister.load(['events'], since)) {
-        if (!this.unsaved.has(keyOf(row))) this.rows.apply(decode(row));
+        if (!this.unsaved.has(keyOf(row))) this.rows.apply(decode(row, FORMAT));
       }
       this.eventsSince = since;
       return true;
@@ -92,11 +96,11 @@ export class Storage {
     return this.inTurn(async () => {
       const damaged = this.db;
       const history = await salvageEvents(damaged);
-      const unsaved = [...this.unsaved.values()];
+      const unsaved = this.rowsToSave();
       // The last version of a row stands, and only `unsaved` knows of deleted history.
       const rows = [...[...history, ...writesOf(this.rows)].map(encode), ...unsaved];
       this.db = await this.database.replace(async (fresh) => {
-        await prepareDatabase(fresh);
+        await createTables(fresh);
         await createPersister(fresh).save(rows);
       });
       this.persister = createPersister(this.db);
@@ -110,15 +114,32 @@ export class Storage {
   }
 
   private async load(): Promise<void> {
-    await prepareDatabase(this.db);
-    for (const row of await this.persister.load(TABLES, this.eventsSince)) {
-      this.rows.apply(decode(row));
-    }
+    const { db, database } = this;
+    const format = await readFormat(db);
+    const loaded = await this.persister.load(TABLES, this.eventsSince);
+    const records = loaded.map((row) => decode(row, format));
+    for (const record of records) this.rows.apply(record);
     const { settings, lists, tasks } = this.rows;
     if (settings.onboarded ? !lists.has(settings.activeListId) : lists.size + tasks.size > 0) {
       throw new OpenError('damaged', { code: 'settings' });
     }
-    this.write(journalWrites(this.database.journal?.read() ?? null));
+    const note = parseJournal(database.journal?.read() ?? null);
+
+    // Only now that all has decoded, so that a file which is refused is left as it was.
+    if (format < FORMAT) {
+      await migrate(db, format, records.filter(({ table }) => table === 'tasks').map(encode));
+    }
+    if (database.journal) this.counter = await savedCounter(db);
+    // A browser that crashes can bring back a note that later saves have overtaken.
+    if (note && note.counter > this.counter) {
+      this.counter = note.counter;
+      this.write(note.writes);
+    }
+  }
+
+  private rowsToSave(): UnsavedRow[] {
+    const rows = [...this.unsaved.values()];
+    return this.database.journal ? [...rows, counterRow(this.counter)] : rows;
   }
 
   private markSaved(rows: readonly UnsavedRow[]): void {

@@ -27,7 +27,11 @@ export function LiveWidget({ page, ...props }: LiveWidgetProps): ReactNode {
     return (
       <View style={props.style}>
         <Message icon="alert" text={strings.storage.widgetFull}>
-          <Button kind="primary" label={strings.widget.open} onPress={() => props.onOpen('/')} />
+          <Button
+            kind="primary"
+            label={strings.storage.openApp}
+            onPress={() => props.onOpen('/')}
+          />
         </Message>
       </View>
     );

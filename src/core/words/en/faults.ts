@@ -36,6 +36,7 @@ export const faults = {
       `The widget is not up to date (${cause}). Your lists are saved, and the app keeps trying.`,
     widgetFull:
       'This browser has no room left for the widget, so it cannot show your list. Your lists and ticks are kept.',
+    openApp: 'Open the app',
   },
   lost: {
     crashed: 'Something went wrong',
