@@ -1,6 +1,5 @@
 import type { Instant, Locale } from '../core/model';
-import type { HeldReminder } from '../core/reminders/reconcile';
-import type { Reminder } from '../core/reminders/reminder';
+import type { HeldReminder, Reminder } from '../core/reminders/reminder';
 import type { Snapshot } from '../core/widget/snapshot';
 
 export type SqlValue = string | number | null;

@@ -63,8 +63,9 @@ export function plannedReminders(household: Household, now: Instant, locale: Loc
   const { tasks, lists, settings } = household;
   const moment = momentOf(now);
   const firsts = byMinute([...tasks.values()].flatMap((task) => firstFirings(task, moment)));
-  const whole = filled(firsts, PLAN_SIZE);
-  const { slots, missedAt } = whole.missedAt === Infinity ? whole : filled(firsts, PLAN_SIZE - 1);
+  const hasRepeat = firsts.some(({ firings }) => firings.some(({ chore }) => chore.repeat));
+  const needsNotice = hasRepeat || firsts.length > PLAN_SIZE;
+  const { slots, missedAt } = filled(firsts, needsNotice ? PLAN_SIZE - 1 : PLAN_SIZE);
 
   const worded = (firing: Firing<Task>): Reminder =>
     reminderOf(firing, { ...settings, listTitle: lists.get(firing.chore.listId)?.title, locale });

@@ -4,8 +4,6 @@ import { changesTo, stillReminds, type ReminderChanges } from './changes';
 import { plannedReminders } from './plan';
 import type { HeldReminder } from './reminder';
 
-export type { HeldReminder };
-
 /** What the app must change, so that the system holds the whole household's plan. */
 export function reminderChanges(
   household: Household,
