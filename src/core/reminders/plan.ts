@@ -33,8 +33,11 @@ function spread({ fireAt, firings }: Batch, room: number): Batch[] {
   return [...singles, { fireAt, firings: firings.slice(alone) }];
 }
 
-function following(batches: readonly Batch[]): Firing<Task>[] {
-  return batches.flatMap(({ firings }) => firings.flatMap((one) => firingAfter(one) ?? []));
+/** A sum fills the plan, so what follows it only times the closing notice, and its parts will do. */
+function following(slots: readonly Batch[]): Firing<Task>[] {
+  return slots
+    .flatMap(({ firings }) => firings.slice(0, MOST_PARTS))
+    .flatMap((firing) => firingAfter(firing) ?? []);
 }
 
 /**
@@ -49,10 +52,11 @@ function filled(firsts: readonly Batch[], size: number): { slots: Batch[]; misse
     slots.push(...spread(batch, size - slots.length - promised));
   });
 
-  let waiting = byMinute(following(kept));
+  let waiting = byMinute(following(slots));
   for (let next; slots.length < size && (next = waiting.shift());) {
-    slots.push(...spread(next, size - slots.length));
-    waiting = byMinute([...waiting.flatMap(({ firings }) => firings), ...following([next])]);
+    const taken = spread(next, size - slots.length);
+    slots.push(...taken);
+    waiting = byMinute([...waiting.flatMap(({ firings }) => firings), ...following(taken)]);
   }
   const missedAt = Math.min(firsts[size]?.fireAt ?? Infinity, waiting[0]?.fireAt ?? Infinity);
   return { slots, missedAt };
