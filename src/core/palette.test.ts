@@ -19,6 +19,7 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_scheme, palette) => 
     ['ink', 'control'],
     ['muted', 'control'],
     ['accent', 'control'],
+    ['accent', 'accentSoft'],
     ['onHero', 'hero'],
   ])('%s can be read on %s', (ink, fill) => {
     expect(contrast(palette[ink], palette[fill])).toBeGreaterThanOrEqual(4.5);

@@ -60,6 +60,30 @@ test('a refusal goes as soon as the name is mended', async ({ app, page }) => {
   await mend('List name', 'Save');
 });
 
+test('each chip counts what is due, through a tick and past midnight', async ({
+  fresh: app,
+  page,
+}) => {
+  const home = new Home();
+  home.add('Bins', { dueDate: '2027-01-05' });
+  home.add('Rent', { dueDate: '2027-01-06' });
+  home.add('Hang the mirror');
+  const activeListId = home.listId;
+  home.do({ type: 'addList', title: 'Errands' });
+  home.add('Post the parcel', { dueDate: '2027-01-07' });
+  home.set({ activeListId });
+  await app.load(home.household);
+
+  await expect(app.button('Chores, 2 due')).toHaveText('Chores2');
+  await expect(app.button('Errands')).toHaveText('Errands');
+  await app.box('Bins').click();
+  await expect(app.button('Chores, 1 due')).toHaveText('Chores1');
+  await app.box('Rent').click();
+  await expect(app.button('Chores')).toHaveText('Chores');
+  await page.clock.fastForward('16:00:00');
+  await expect(app.button('Errands, 1 due')).toHaveText('Errands1');
+});
+
 test('chips fade only at an edge that hides more', async ({ fresh: app, page }) => {
   const fades = page.getByTestId(/^fade-/);
   await app.load(homeWith().household);

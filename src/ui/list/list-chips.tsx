@@ -7,6 +7,7 @@ import { IconButton } from '../parts/button';
 import { FadingRow } from '../parts/fading-row';
 import { Type } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
+import { useListCounts } from '../shell/household';
 import { strings } from '../strings';
 import { useTextScale } from '../theme/text-scale';
 import { GUTTER, LARGE_TEXT, TARGET, themed } from '../theme/theme';
@@ -32,6 +33,15 @@ const useStyles = themed((palette) => ({
   },
   active: { backgroundColor: palette.accent },
   wrapped: { maxWidth: 150 },
+  due: {
+    minWidth: 22,
+    marginRight: -5,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: 100,
+    alignItems: 'center',
+    backgroundColor: palette.accentSoft,
+  },
   plus: { borderRadius: 100, backgroundColor: palette.raised },
 }));
 
@@ -44,10 +54,12 @@ interface ChipProps {
 const Chip = memo(function Chip({ list, isActive, ref }: ChipProps): ReactNode {
   const styles = useStyles();
   const { dispatch } = useEngine();
+  const { due } = useListCounts(list.id);
   const wraps = useTextScale() <= LARGE_TEXT && list.title.length > ONE_LINE;
   return (
     <Touch
       ref={ref}
+      aria-label={due > 0 ? strings.lists.withDue(list.title, due) : list.title}
       aria-current={isActive}
       accessibilityState={{ selected: isActive }}
       onPress={() => dispatch({ type: 'editSettings', edit: { activeListId: list.id } })}
@@ -60,6 +72,13 @@ const Chip = memo(function Chip({ list, isActive, ref }: ChipProps): ReactNode {
       >
         {list.title}
       </Type>
+      {due > 0 && (
+        <View style={styles.due}>
+          <Type variant="captionStrong" tone="accent">
+            {due}
+          </Type>
+        </View>
+      )}
     </Touch>
   );
 });

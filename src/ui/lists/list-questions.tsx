@@ -5,6 +5,7 @@ import { Field } from '../parts/field';
 import { Question } from '../parts/question';
 import { Type } from '../parts/type';
 import { useEngine } from '../shell/context';
+import { useListCounts } from '../shell/household';
 import { useAct } from '../shell/notices';
 import { strings } from '../strings';
 import { useListTitle } from './use-list-title';
@@ -35,11 +36,8 @@ export function RenameQuestion({ list, onClose }: ListQuestionProps): ReactNode 
   );
 }
 
-export function DeleteQuestion({
-  list,
-  total,
-  onClose,
-}: ListQuestionProps & { total: number }): ReactNode {
+export function DeleteQuestion({ list, onClose }: ListQuestionProps): ReactNode {
+  const { total } = useListCounts(list.id);
   const act = useAct();
   const remove = (): void => {
     onClose();

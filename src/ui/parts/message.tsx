@@ -10,7 +10,7 @@ const useStyles = themed((palette) => ({
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: 28, gap: 12 },
   disc: { padding: 18, borderRadius: 40, marginBottom: 4, backgroundColor: palette.accentSoft },
   actions: { minWidth: 200, maxWidth: '100%', marginTop: 8, gap: 4 },
-  text: { textAlign: 'center', maxWidth: 420 },
+  text: { textAlign: 'center', width: '100%', maxWidth: 420 },
 }));
 
 interface MessageProps {
