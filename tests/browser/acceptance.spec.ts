@@ -94,7 +94,7 @@ test('7. Reminder', async ({ fresh: app, page, context }) => {
 test('8. Date without time', async ({ app, page }) => {
   await app.add('milk');
   await app.edit('milk', 'Tomorrow', () =>
-    expect(page.getByRole('radio', { name: 'At time' })).toBeDisabled(),
+    expect(page.getByRole('button', { name: 'Reminder' })).toBeDisabled(),
   );
   await expect(app.row('milk')).toHaveText('milkTomorrow');
 });

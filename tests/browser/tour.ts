@@ -20,11 +20,17 @@ export async function tour(app, visit, { long = false } = {}) {
   await stop('onboarding-refused');
   await app.onboard();
   await stop('list-empty');
+  await button('Laundry').click();
+  await stop('list-suggesting');
+  await app.add('Bins out');
+  await page.getByTestId('quick-choices').getByRole('button', { name: 'Weekly' }).click();
+  await stop('list-quick-choices');
   await app.menu('Recap');
   await stop('recap-empty');
 
   await app.uninstall();
-  await app.load(sampleHome({ long }).household);
+  const home = sampleHome({ long });
+  await app.load(home.household);
   await stop('list');
   await button('More options').click();
   await stop('list-menu');
@@ -32,6 +38,11 @@ export async function tour(app, visit, { long = false } = {}) {
   await page.getByRole('button', { name: 'Sort:' }).click();
   await stop('list-sort');
   await page.keyboard.press('Escape');
+  for (const menu of ['More for', 'Assign']) {
+    await app.row('Dishes').getByRole('button', { name: menu }).click();
+    await stop(`row-${menu.split(' ')[0].toLowerCase()}`);
+    await page.keyboard.press('Escape');
+  }
   await app.entry.fill('x'.repeat(121));
   await app.entry.press('Enter');
   await stop('list-refused');
@@ -41,7 +52,7 @@ export async function tour(app, visit, { long = false } = {}) {
   await stop('editor');
   await app.choose('Weekly');
   await page.getByRole('checkbox', { name: 'Monday' }).click();
-  await button('Skip this time').scrollIntoViewIfNeeded();
+  await app.toggle('Take turns').scrollIntoViewIfNeeded();
   await stop('editor-repeat');
   await app.choose('Pick date');
   await page.getByLabel('Date', { exact: true }).fill('2027-01-18');
@@ -51,6 +62,18 @@ export async function tour(app, visit, { long = false } = {}) {
   await button('Cancel').click();
   await button('Delete').click();
   await stop('list-undo');
+
+  const bins = [...home.household.tasks.values()].find(({ title }) => title === 'Take out bins');
+  await app.saved();
+  await page.goto(`/?ask=${bins.id}`);
+  await button('Done early').waitFor();
+  await stop('list-asking');
+  await button('Cancel').click();
+  await app.menu('Away…');
+  await stop('away');
+  await page.getByRole('button', { name: /^Rest / }).click();
+  await stop('list-away');
+  await button('We’re back').click();
 
   await button('Lists').click();
   await stop('lists');
@@ -69,6 +92,8 @@ export async function tour(app, visit, { long = false } = {}) {
   await app.saved();
   await page.goto('/widget');
   await stop('widget');
+  await page.goto('/privacy');
+  await stop('privacy');
   await page.goto('/task?id=gone');
   await button('Back to the list').waitFor();
   await stop('task-gone');

@@ -34,7 +34,7 @@ export function useSettingUp(): SettingUp & Moves {
     const withdrawChoices = (): void =>
       setState((before) => (before.offer === 'quickChoices' ? { ...before, offer: null } : before));
     return {
-      onAdded: ([id], how) => show(how === 'typed' ? 'quickChoices' : null, id),
+      onAdded: (ids, how) => show(how === 'typed' ? 'quickChoices' : null, ids[ids.length - 1]),
       suggest: (id) => show('suggestions', id),
       follow: () =>
         setState((before) => ({
