@@ -17,6 +17,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: process.env.TZ,

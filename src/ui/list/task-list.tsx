@@ -33,6 +33,8 @@ const useStyles = themed((palette) => ({
 /** A row that is ticked must not take the list along as it sinks. */
 const STAYS_PUT = { disabled: true };
 
+const [HEADER, FOOTER] = [<AwayOffer />, <WidgetHint />];
+
 const keyOf = ({ id }: ListItem): string => id;
 const typeOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
 
@@ -79,8 +81,8 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
         renderItem={renderItem}
         drawDistance={250}
         maintainVisibleContentPosition={STAYS_PUT}
-        ListHeaderComponent={AwayOffer}
-        ListFooterComponent={WidgetHint}
+        ListHeaderComponent={HEADER}
+        ListFooterComponent={FOOTER}
         onCommitLayoutEffect={reveal}
         onScrollBeginDrag={onDrag}
         keyboardShouldPersistTaps="handled"
