@@ -75,6 +75,16 @@ describe.each(BOTH)('ads on %s', (os) => {
     await expect.poll(() => isCollapsed(screen)).toBe(true);
   });
 
+  test('the banner is the last thing on the screen, under the entry field and a rule', async () => {
+    const [, screen] = await launchWith(os, { info: ALLOWED });
+    await expect.poll(() => banners(screen)).toHaveLength(1);
+    adSays(screen, 'onAdLoaded');
+    await expect.poll(() => slotOf(screen).props.borderTopWidth).toBe(1);
+    const views = screen.all();
+    const below = views.slice(views.indexOf(banners(screen)[0]) + 1);
+    expect(below.filter(({ type, props }) => props.accessible || /Text/.test(type))).toEqual([]);
+  });
+
   test('the same ad hides for the keyboard, and comes back after it', async () => {
     const [phone, screen] = await launchWith(os, { info: ALLOWED });
     await expect.poll(() => banners(screen)).toHaveLength(1);

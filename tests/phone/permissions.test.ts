@@ -72,3 +72,25 @@ test.each(BOTH)('on %s, a dismissed banner returns for another cause', async (os
   await phone.open();
   await sees(screen, 'Notifications are off');
 });
+
+test.each(BOTH)(
+  'on %s, the editor says that a reminder cannot arrive, even after the banner was dismissed',
+  async (os) => {
+    const phone = await freshPhone(os);
+    phone.notifications.permission = 0;
+    const id = await phone.add('Call', { ...CALL, reminderOffsetMin: 0 });
+    const screen = await launch(phone, 'Notifications are off');
+    screen.tap('Dismiss');
+    await expect.poll(() => isShown(screen, 'Notifications are off')).toBe(false);
+    phone.runtime.emit('url', { url: `choresfortwo:///task?id=${id}` });
+    await sees(screen, 'Notifications are off');
+    screen.tap('Open settings');
+    await expect
+      .poll(() => [...phone.calls, ...phone.notifications.calls].join())
+      .toMatch(/open(Notification)?Settings/);
+
+    phone.notifications.allow();
+    await phone.open();
+    await expect.poll(() => isShown(screen, 'Notifications are off')).toBe(false);
+  },
+);
