@@ -3,9 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../parts/icon';
 import { themed, usePalette } from '../theme/theme';
 
-/** How far a finger moves sideways before it is a swipe, and how far it must go to delete. */
-export const SWIPE = { slop: 12, farEnough: 96 };
-
 const useStyles = themed((palette) => ({
   behind: {
     ...StyleSheet.absoluteFill,

@@ -1,7 +1,7 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { SWIPE, SwipeBehind } from './swipe-behind';
-import type { SwipeProps } from './swipe-to-delete';
+import { SwipeBehind } from './swipe-behind';
+import { SWIPE, useSwipeState, type SwipeProps } from './swipe-state';
 
 export const SwipeArea = View;
 
@@ -9,8 +9,8 @@ export const SwipeArea = View;
 const styles = StyleSheet.create({ swiped: { pointerEvents: 'box-only' } });
 
 /** A browser has one thread anyway, so it is spared the phones' gesture and animation libraries. */
-export function SwipeToDelete({ onDelete, style, children }: SwipeProps): ReactNode {
-  const [isSwiping, setSwiping] = useState(false);
+export function SwipeToDelete(props: SwipeProps): ReactNode {
+  const [isSwiping, { begin, complete, rest }] = useSwipeState(props);
   const front = useRef<View & HTMLElement>(null);
   const start = useRef({ pageX: 0, pageY: 0 });
   const across = ({ nativeEvent }: GestureResponderEvent): number =>
@@ -18,7 +18,7 @@ export function SwipeToDelete({ onDelete, style, children }: SwipeProps): ReactN
   const slideTo = (x: number): void => front.current?.style.setProperty('translate', `${x}px`);
   const end = (): void => {
     slideTo(0);
-    setSwiping(false);
+    rest();
   };
 
   return (
@@ -32,18 +32,18 @@ export function SwipeToDelete({ onDelete, style, children }: SwipeProps): ReactN
         const down = Math.abs(event.nativeEvent.pageY - start.current.pageY);
         return Math.abs(across(event)) > Math.max(SWIPE.slop, 2 * down);
       }}
-      onResponderGrant={() => setSwiping(true)}
+      onResponderGrant={begin}
       onResponderMove={(event) => slideTo(across(event))}
       onResponderTerminationRequest={() => false}
       onResponderTerminate={end}
       onResponderRelease={(event) => {
         end();
-        if (Math.abs(across(event)) > SWIPE.farEnough) onDelete();
+        if (Math.abs(across(event)) > SWIPE.farEnough) complete();
       }}
     >
       {isSwiping && <SwipeBehind />}
-      <View ref={front} style={[style, isSwiping && styles.swiped]}>
-        {children}
+      <View ref={front} style={[props.style, isSwiping && styles.swiped]}>
+        {props.children}
       </View>
     </View>
   );

@@ -7,6 +7,7 @@ import { GUTTER, RADIUS, themed } from '../theme/theme';
 import { AwayOffer } from './away-offer';
 import { DividerRow } from './divider-row';
 import { isTask, listItems, type ListItem } from './list-items';
+import { RowCell } from './row-motion';
 import { SwipeArea } from './swipe-to-delete';
 import { TaskRow } from './task-row';
 import { useReveal, type Spotlight } from './use-reveal';
@@ -79,6 +80,7 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
+        CellRendererComponent={RowCell}
         drawDistance={250}
         maintainVisibleContentPosition={STAYS_PUT}
         ListHeaderComponent={HEADER}

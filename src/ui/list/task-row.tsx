@@ -75,6 +75,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
 
   return (
     <SwipeToDelete
+      taskId={task.id}
       onDelete={() => actions.remove(task)}
       style={[styles.row, isChosen && styles.chosen]}
     >

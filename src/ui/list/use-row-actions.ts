@@ -42,7 +42,7 @@ export function useRowActions(
   const { tickFeedback } = useDevice();
   const act = useAct();
   const takeStep = useStep();
-  const animateNextMove = useRowMotion();
+  const animateNextMove = useRowMotion(list);
 
   return useMemo((): RowActions => {
     /** The notice for a change that has just taken a row off the screen, or null if it has not. */

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import vm from 'node:vm';
 import { appBundle } from './build';
 import { contextOn } from './clock';
+import { Gestures } from './gestures';
 import { expoModules, turboModules } from './native-modules';
 import { Screen } from './screen';
 
@@ -24,6 +25,7 @@ const modulesFrom = (known) =>
 /** One life of the app's process: the exported bundle, whole, over faked native modules. */
 export class Runtime {
   screen = new Screen();
+  gestures = new Gestures(this);
   tasks = new Map();
   databases = [];
   timers = new Set();
@@ -44,7 +46,7 @@ export class Runtime {
         this.timers.add(handle);
         return handle;
       };
-    const turbo = modulesFrom(turboModules(phone, this));
+    const turbo = modulesFrom({ ...turboModules(phone, this), ...this.gestures.modules() });
     Object.assign(context, {
       RN$Bridgeless: true,
       RN$registerCallableModule: (name, get) => (this.callable[name] = get),

@@ -17,6 +17,8 @@ export class Screen {
         type,
         props: { ...props },
         handle,
+        // How Reanimated tells a native object, which it passes to the UI thread uncopied.
+        REANIMATED_MAGIC_KEY: true,
         children: [],
       }),
       cloneNodeWithNewProps: (node, props) => clone(node, props, node.children),

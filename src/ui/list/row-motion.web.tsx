@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type * as Twin from './row-motion';
 
 const GLIDE = { duration: 160, easing: 'ease-out' };
@@ -18,5 +19,7 @@ function animateNextMove(): void {
     }
   });
 }
+
+export const RowCell = View;
 
 export const useRowMotion: typeof Twin.useRowMotion = () => animateNextMove;
