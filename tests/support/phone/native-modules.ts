@@ -82,7 +82,7 @@ export function turboModules(phone, runtime) {
       measureInWindow: (_node, done) => done(0, 0, 100, 44),
       // A list measures its window and its rows against themselves.
       measureLayout: (node, _other, _fail, done) =>
-        done(0, 0, 358, node.props.index >= 0 ? 54 : 600),
+        done(0, 0, 358, node.handle.memoizedProps.index >= 0 ? 54 : 600),
       getParentNode: () => null,
     },
     EXDevLauncher: null,
