@@ -21,7 +21,15 @@ await generateSW({
   globIgnores: [],
   swDest: 'dist/sw.js',
   navigateFallback: '/index.html',
-  importScripts: ['/notification-tap.js'],
+  importScripts: ['/notification-tap.js', '/earlier-releases.js'],
+  // What Metro builds has its hash in its name, so a file that is not precached is an earlier one.
+  runtimeCaching: [
+    {
+      urlPattern: /\/(_expo|assets)\//,
+      handler: 'CacheFirst',
+      options: { cacheName: 'earlier-releases', matchOptions: { ignoreSearch: true } },
+    },
+  ],
   inlineWorkboxRuntime: true,
   sourcemap: false,
   // A new release takes over at once, and shows from the next load.
