@@ -23,10 +23,10 @@ export function cleanText(text: string): string {
 
 /** The form in which texts are compared: case, spacing and the spelling of accents aside. */
 export function fold(text: string): string {
-  // Normalising a stack of accents takes the square of its height.
-  const lowStacks = text.replace(/(\p{M}{8})\p{M}+/gu, '$1');
-  return lowStacks
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+  const visible = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+  // Normalising a stack of accents takes the square of its height, so it is cut down first.
+  return visible
+    .replace(/(\p{M}{8})\p{M}+/gu, '$1')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‘’]/g, "'")

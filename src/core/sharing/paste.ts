@@ -52,6 +52,20 @@ function asNew(line: ReadLine): Outcome {
 
 const isLabelled = ({ assignee, dueDate }: Details): boolean => assignee !== 'none' || !!dueDate;
 
+/** What becomes of a line that ticks nothing. `isOurs` is for text that this app wrote. */
+function outcomeOf(line: ReadLine, isOurs: boolean): Outcome {
+  const { match, frame, mark, details } = line;
+  if (match) {
+    // Our own line says how things stood when it was sent. We write no bullets.
+    const isWanted = !isOurs || (mark === 'bullet' && !isLabelled(details));
+    const { id, tick, repeat } = match.task;
+    return isWanted && tick && !repeat ? { kind: 'reopen', taskId: id } : { kind: 'alreadyThere' };
+  }
+  const aside = frame ?? (isOurs && !mark && !isLabelled(details) && 'remark');
+  // What is left out must be short enough to be kept instead.
+  return aside && asWritten(line).kind === 'add' ? { kind: aside } : asNew(line);
+}
+
 /** Whether one line, arriving whole, was copied from a list. A number alone is no sign of that. */
 export function isListItem(text: string, context: ShareContext): boolean {
   if (text.length > MOST_TEXT.field) return false;
@@ -76,6 +90,7 @@ function typedProposals(typed: string, rows: readonly Chore[]): Proposal[] {
 export function readPaste(text: string, context: PasteContext, typed = ''): Paste | PasteRefusal {
   const texts = splitLines(text);
   if (texts.filter((line) => line.trim() !== '').length > MOST_ROWS) return 'tooManyLines';
+  if (texts.some((line) => line.length > MOST_TEXT.field)) return 'tooManyLongLines';
   const bare = readLines(texts, context.names);
   const { frames, otherList } = frameOf(bare, context.names, context.lists, context.listId);
   const items = bare.filter((line) => !line.isHeading && !frames.has(line));
@@ -100,30 +115,10 @@ export function readPaste(text: string, context: PasteContext, typed = ''): Past
     lines.flatMap(({ match, done, details }) => (match && (done || details.done) ? match : [])),
     context.today,
   );
-  const outcomeOf = (line: ReadLine): Outcome => {
-    const { match, frame } = line;
-    if (match) {
-      const reopens = !isOurs && match.task.tick && !match.task.repeat;
-      return (
-        ticks.get(match) ??
-        (reopens ? { kind: 'reopen', taskId: match.task.id } : { kind: 'alreadyThere' })
-      );
-    }
-    const isRemark = isOurs && !line.mark && !line.details.done;
-    const aside = frame ?? (isRemark && 'remark');
-    // What is left out must be short enough to be kept instead.
-    return aside && asWritten(line).kind === 'add' ? { kind: aside } : asNew(line);
-  };
-
   const pasted = lines.map((line): Proposal => {
-    const { written, done, details } = line;
-    return {
-      written,
-      done,
-      title: details.title,
-      stranger: details.stranger,
-      outcome: outcomeOf(line),
-    };
+    const { written, done, match, details } = line;
+    const outcome = (match && ticks.get(match)) ?? outcomeOf(line, isOurs);
+    return { written, done, title: details.title, stranger: details.stranger, outcome };
   });
   const proposals = [...typedProposals(typed, context.rows), ...pasted];
   const long = proposals.filter(({ outcome }) => outcome.kind === 'handBack');

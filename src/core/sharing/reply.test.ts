@@ -77,6 +77,14 @@ test('our own text never reopens what was ticked after it was sent', () => {
   expect(home.kinds('☐ milk')).toEqual(['reopen']);
 });
 
+test("a partner's own lines are added or reopened if they are items, and left out if not", () => {
+  const home = new Messenger();
+  home.tick(home.add('milk'));
+  home.add('Tap', { assignee: 'B' });
+  const kinds = home.kinds(`${home.send('B')}\n- milk\n- bags\nall good ✅`);
+  expect(kinds.slice(-3)).toEqual(['reopen', 'add', 'remark']);
+});
+
 test('credit goes to the person on the line, though the task has changed hands', () => {
   const home = new Messenger();
   const tap = home.add('Tap', { assignee: 'B' });

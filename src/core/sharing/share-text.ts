@@ -1,6 +1,7 @@
-import { END_OF_DAY, plusDays } from '../calendar';
+import { plusDays } from '../calendar';
 import { dueLabel, formatDay, formatTime } from '../date-labels';
 import type { Chore, Day, Person } from '../model';
+import { listOrder } from '../order';
 import { nameOf, peopleOf } from '../people';
 import { occurrences } from '../repeats';
 import { sectionOf, shownAs } from '../sections';
@@ -9,23 +10,24 @@ import { wordsFor } from '../words/catalogue';
 import { isolate, isolateIfRightToLeft } from './isolate';
 import { DASH, detailsReader, signsOf, type ShareContext } from './line-details';
 import { DONE_BOX, OPEN_BOX, readLines, unmark } from './lines';
-import { byDay } from './reply-ticks';
 
 const DAYS_AHEAD = 7;
 /** A title with none of these cannot be taken for anything else. */
 const PUNCTUATION = /[^\p{L}\p{N} ]/u;
 
-type Item = Pick<Chore, 'title' | 'assignee' | 'dueDate' | 'dueTime'> & { done: boolean };
 type LabelOf = (day: Day, time: Chore['dueTime']) => string;
 
 /** "☐ Take out bins (S) – Tomorrow". What could be misread when pasted is fenced off. */
-function linesOf(items: readonly Item[], labelOf: LabelOf, context: ShareContext): string[] {
+function linesOf(rows: readonly Chore[], labelOf: LabelOf, context: ShareContext): string[] {
   const read = detailsReader(context);
-  return items.map(({ title, assignee, dueDate, dueTime, done }) => {
+  return rows.map((row) => {
+    const { title, dueTime } = row;
+    const { assignee, dueDate } = shownAs(row, context.today);
+    const box = sectionOf(row, context.today) === 'done' ? DONE_BOX : OPEN_BOX;
     const signs = signsOf(assignee, context.names).map(isolateIfRightToLeft).join('+');
     const due = dueDate && DASH + isolateIfRightToLeft(labelOf(dueDate, dueTime));
     const lineWith = (words: string): string =>
-      `${done ? DONE_BOX : OPEN_BOX} ${words}${signs && ` (${signs})`}${due ?? ''}`;
+      `${box} ${words}${signs && ` (${signs})`}${due ?? ''}`;
     const line = lineWith(isolateIfRightToLeft(title));
     const readsBack = !PUNCTUATION.test(title) || read(unmark(line).text).title === title;
     return readsBack ? line : lineWith(isolate(title));
@@ -45,21 +47,17 @@ export function listText(
 ): string | null {
   if (rows.length === 0) return null;
   const { today, locale } = context;
-  const items = rows.map((row): Item => {
-    const { assignee, dueDate } = shownAs(row, today);
-    return { ...row, assignee, dueDate, done: sectionOf(row, today) === 'done' };
-  });
-  const lines = linesOf(items, (day, time) => dueLabel(day, time, today, locale), context);
+  const lines = linesOf(rows, (day, time) => dueLabel(day, time, today, locale), context);
   return [headingOf(title, context), ...lines].join('\n');
 }
 
-/** Each time that a chore is to be done up to a day. What was missed counts once. */
-function timesOf(chore: Chore, today: Day, last: Day): Item[] {
+/** Each time that a chore is to be done up to a day, as a one-off. What was missed counts once. */
+function timesOf(chore: Chore, today: Day, last: Day): Chore[] {
   const { repeat, dueDate, tick } = chore;
-  const item = { ...chore, done: false };
+  const item = { ...chore, repeat: null, tick: null };
   if (!repeat || !dueDate) return tick || (dueDate ?? today) > last ? [] : [item];
 
-  const times: Item[] = [];
+  const times: Chore[] = [];
   let ahead = chore;
   if (dueDate < today) {
     // Under its latest date, so that a tick on that line covers all that was missed.
@@ -85,12 +83,10 @@ export function weekText(
 ): string | null {
   const { names, today, locale } = context;
   const last = plusDays(today, DAYS_AHEAD);
-  const when = ({ dueDate, dueTime }: Item): string =>
-    `${dueDate ?? 'undated'} ${dueTime ?? END_OF_DAY}`;
   const items = rows
     .flatMap((row) => timesOf(row, today, last))
     .filter(({ assignee }) => peopleOf(assignee).includes(person))
-    .sort((a, b) => byDay(when(a), when(b)));
+    .sort(listOrder('due', today));
   if (items.length === 0) return null;
 
   // Never "Today": the message is read all week, and its answer comes back on another day.

@@ -83,32 +83,34 @@ function Written({ written, title, outcome }: Proposal): ReactNode {
   );
 }
 
-interface ReviewRowProps {
-  index: number;
+export interface Place {
   proposed: Proposal;
+  /** Its place in the paste. */
+  index: number;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface ReviewRowProps extends Place {
   /** Given once the line's own proposal has been overruled. */
   choice: ChoiceName | undefined;
   context: ShareContext;
-  isLast: boolean;
   isOpen: boolean;
   onToggle(index: number): void;
   onChoose(index: number, choice: ChoiceName): void;
 }
 
 export const ReviewRow = memo(function ReviewRow(props: ReviewRowProps): ReactNode {
-  const { index, proposed, choice, context, isLast, isOpen, onToggle, onChoose } = props;
+  const { index, proposed, choice, context, isFirst, isLast, isOpen, onToggle, onChoose } = props;
   const styles = useStyles();
   const choices = choicesFor(proposed);
   const name = choice ?? proposedChoice(proposed);
   const chosen = choices.get(name) ?? proposed;
   return (
-    <View
-      testID="review-row"
-      style={[styles.row, index === 0 && styles.first, isLast && styles.last]}
-    >
+    <View testID="review-row" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <Touch aria-expanded={isOpen} onPress={() => onToggle(index)} style={styles.line}>
         <Sign outcome={chosen.outcome} />
-        <View style={[styles.words, index > 0 && styles.ruled]}>
+        <View style={[styles.words, !isFirst && styles.ruled]}>
           <Written {...chosen} />
           <Type variant="caption" tone={toneOf(chosen.outcome)} style={styles.text}>
             {captionOf(chosen, context)}

@@ -5,7 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { tallyOf } from '../../core/sharing/accept';
 import { choicesFor, type ChoiceName } from '../../core/sharing/choices';
 import type { ShareContext } from '../../core/sharing/line-details';
-import type { Proposal } from '../../core/sharing/outcome';
+import type { Outcome, Proposal } from '../../core/sharing/outcome';
 import type { Paste } from '../../core/sharing/paste';
 import { Button } from '../parts/button';
 import { Screen } from '../parts/page';
@@ -13,13 +13,14 @@ import { Problem, Type } from '../parts/type';
 import { strings } from '../strings';
 import { GUTTER, themed } from '../theme/theme';
 import { toComeWords } from './outcome-words';
-import { ReviewRow } from './review-row';
+import { ReviewRow, type Place } from './review-row';
 
 const words = strings.review;
 
 const useStyles = themed((palette) => ({
   sheet: { flex: 1, backgroundColor: palette.ground },
   top: { paddingHorizontal: GUTTER + 4, paddingTop: 20, paddingBottom: 14, gap: 4 },
+  aside: { paddingHorizontal: GUTTER + 12, paddingTop: 18, paddingBottom: 6 },
   lines: { paddingBottom: GUTTER },
   footer: {
     paddingHorizontal: GUTTER,
@@ -32,6 +33,19 @@ const useStyles = themed((palette) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   confirm: { flexGrow: 1 },
 }));
+
+const SETTLED: readonly Outcome['kind'][] = ['alreadyThere', 'alreadyDone', 'howTo'];
+
+/** An answer repeats the whole week. What it changes comes first, so that it is seen at a glance. */
+function rowsOf(proposals: readonly Proposal[]): (Place | string)[] {
+  const group = (isSettled: boolean): Place[] =>
+    proposals
+      .map((proposed, index) => ({ proposed, index }))
+      .filter(({ proposed }) => SETTLED.includes(proposed.outcome.kind) === isSettled)
+      .map((row, at, all) => ({ ...row, isFirst: at === 0, isLast: at === all.length - 1 }));
+  const settled = group(true);
+  return [...group(false), ...(settled.length > 0 ? [words.settled, ...settled] : [])];
+}
 
 interface ReviewProps extends Paste {
   context: ShareContext;
@@ -53,6 +67,7 @@ export function Review({
   const [open, setOpen] = useState<number | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
 
+  const rows = useMemo(() => rowsOf(proposals), [proposals]);
   const chosen = useMemo(
     () =>
       proposals.map((proposal, index) => {
@@ -94,21 +109,32 @@ export function Review({
         <SafeAreaView style={styles.sheet}>
           <Screen>
             <FlashList
-              data={proposals}
+              data={rows}
+              getItemType={(item) => typeof item}
               ListHeaderComponent={top}
               contentContainerStyle={styles.lines}
-              renderItem={({ item, index }) => (
-                <ReviewRow
-                  index={index}
-                  proposed={item}
-                  choice={choices[index]}
-                  context={context}
-                  isLast={index === proposals.length - 1}
-                  isOpen={index === open}
-                  onToggle={onToggle}
-                  onChoose={onChoose}
-                />
-              )}
+              renderItem={({ item }) =>
+                typeof item === 'string' ? (
+                  <Type
+                    variant="captionStrong"
+                    tone="muted"
+                    role="heading"
+                    aria-level={2}
+                    style={styles.aside}
+                  >
+                    {item}
+                  </Type>
+                ) : (
+                  <ReviewRow
+                    {...item}
+                    choice={choices[item.index]}
+                    context={context}
+                    isOpen={item.index === open}
+                    onToggle={onToggle}
+                    onChoose={onChoose}
+                  />
+                )
+              }
             />
             <View style={styles.footer}>
               <Type variant="note" tone="muted" aria-live="polite" style={styles.centred}>

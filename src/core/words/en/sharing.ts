@@ -16,7 +16,7 @@ export const sharing = {
       `${counted(count, 'line')} left here: too long for the limit of ${LIMITS.taskTitleLength} characters.`,
     refusals: {
       tooManyLines: `Too many lines: paste up to ${number(LIMITS.pastedLines)} at a time.`,
-      tooManyLongLines: `Not pasted: too many of its lines are over ${LIMITS.taskTitleLength} characters.`,
+      tooManyLongLines: `Not pasted: over ${number(MOST_TEXT.field)} characters are in lines too long for a task.`,
       field: `Not pasted: a field holds up to ${number(MOST_TEXT.field)} characters.`,
       paste: `Not pasted: the limit is ${number(MOST_TEXT.paste)} characters at a time.`,
     },
@@ -26,12 +26,13 @@ export const sharing = {
     hint: 'Tap a line to change what happens to it.',
     otherList: (title: string): string =>
       `This was sent from “${title}”. To tick that list, open it and paste there.`,
+    settled: 'No change',
     confirm: 'Confirm',
     toAdd: (count: number): string => `${number(count)} to add`,
     toReopen: (count: number): string => `${number(count)} to reopen`,
     toTick: (count: number): string => `${number(count)} to tick`,
     nothingToDo: 'Nothing will change',
-    stranger: (sign: string): string => `Nobody here is “${sign}”.`,
+    stranger: (sign: string): string => `Nobody here is “${sign}”`,
     outcomes: {
       add: 'New task',
       addDone: 'New task, already ticked',
