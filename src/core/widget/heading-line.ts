@@ -1,6 +1,6 @@
 import type { Chore } from '../model';
 import type { GlanceWords } from '../words/glance';
-import { TARGET, type WidgetMetrics } from './layout';
+import { widthOf, type WidgetMetrics } from './layout';
 import { words, type Cell, type Line, type Piece } from './lines';
 import { ADD_PATH, LIST_PATH } from './paths';
 import { HEADING_ROW } from './taps';
@@ -14,19 +14,28 @@ interface Heading {
 }
 
 /** Undo stands here because the heading costs no row, and no finger that ticks is ever on it. */
-function undoCell({ id, title }: Chore, metrics: WidgetMetrics, strings: GlanceWords): Cell {
+function undoCell(
+  { id, title }: Chore,
+  listTitle: string,
+  metrics: WidgetMetrics,
+  strings: GlanceWords,
+): Cell {
   const label = strings.widget.undo(title);
   const control = { action: { target: { taskId: id, done: false, row: HEADING_ROW } }, label };
-  const { shape, width, smallFont, headingFont } = metrics;
+  const { shape, width, buttonWidth, smallFont, headingFont } = metrics;
   const arrow = (size: number): Piece => ({
     kind: 'symbol',
     name: 'arrow.uturn.backward',
     size,
     tone: 'accent',
   });
-  if (shape === 'narrow') return { width: TARGET, gap: 0, runs: [[arrow(headingFont)]], control };
+  if (shape === 'narrow')
+    return { width: buttonWidth, gap: 0, runs: [[arrow(headingFont)]], control };
   const runs = [[arrow(smallFont + 1), words(label, smallFont, 'accent')]];
-  return { width: Math.round(width * 0.44), gap: 4, runs, control };
+  // It takes what the list's name and count leave, but always a third of the line.
+  const left = width - buttonWidth - widthOf(listTitle.length + 7, headingFont);
+  const room = Math.max(left, Math.round(width / 3));
+  return { width: Math.min(widthOf(label.length + 4, smallFont), room), gap: 4, runs, control };
 }
 
 export function headingLine(heading: Heading, metrics: WidgetMetrics, strings: GlanceWords): Line {
@@ -38,11 +47,11 @@ export function headingLine(heading: Heading, metrics: WidgetMetrics, strings: G
   const cells: Cell[] = [
     { width: 'rest', gap: 7, runs: [name], control: { action: { path: LIST_PATH }, label } },
   ];
-  if (undoes) cells.push(undoCell(undoes, metrics, strings));
+  if (undoes) cells.push(undoCell(undoes, title, metrics, strings));
   // A narrow heading has room for one button beside the list's name.
   if (canAdd && !(undoes && metrics.shape === 'narrow')) {
     cells.push({
-      width: TARGET,
+      width: metrics.buttonWidth,
       gap: 0,
       runs: [[{ kind: 'symbol', name: 'plus', size, tone: 'accent' }]],
       control: { action: { path: ADD_PATH }, label: strings.widget.add },

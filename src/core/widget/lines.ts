@@ -13,6 +13,7 @@ export interface Words {
   size: number;
   tone: Tone;
   isBold: boolean;
+  isCentred: boolean;
   /** It is cut with an ellipsis after this many lines. */
   lines: number;
   /** Keeps its whole width, while the words beside it are cut. */
@@ -40,7 +41,7 @@ export interface Cell {
   width: number | 'content' | 'rest';
   /** Runs of pieces side by side, one run under another. */
   runs: Piece[][];
-  /** Between the pieces of a run. */
+  /** Between the pieces of a run, and before a cell that is as wide as its content. */
   gap: number;
   control?: Control;
 }
@@ -58,5 +59,6 @@ export type Line =
   | (Strip & { kind: 'row'; row: Pick<RowView, 'id' | 'title' | 'done' | 'asks'> });
 
 export function words(text: string, size: number, tone: Tone, style?: Partial<Words>): Words {
-  return { kind: 'words', text, size, tone, isBold: false, lines: 1, isRigid: false, ...style };
+  const plain = { isBold: false, isCentred: false, lines: 1, isRigid: false };
+  return { kind: 'words', text, size, tone, ...plain, ...style };
 }

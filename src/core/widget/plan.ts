@@ -4,6 +4,8 @@ import { placesIn, type WidgetMetrics } from './layout';
 import type { Standing } from './standing';
 
 const MOST_ROWS = 16;
+/** Enough for four lines in a small widget, which a longer language needs. */
+export const PROMPT_PLACES = 2;
 
 /** What gets the room under the heading, which is counted in places of one row each. */
 export interface Plan {
@@ -22,10 +24,10 @@ function newsFor(
 ): Pick<Plan, 'news' | 'places'> {
   const { toDo, count, ticked, isTodayDone } = standing;
   if (count === 0) {
-    const least = isNarrow ? 3 : 2;
-    return { news: 'allDone', places: Math.min(room, ticked.length > 0 ? least : 3) };
+    const sharesRoom = ticked.length > 0 && room > (isNarrow ? 3 : 2);
+    return { news: 'allDone', places: sharesRoom ? 2 : room };
   }
-  if (toDo.length === 0) return { news: 'openForMore', places: Math.min(room, isNarrow ? 2 : 1) };
+  if (toDo.length === 0) return { news: 'openForMore', places: Math.min(room, PROMPT_PLACES) };
   // A wide footer can say it without costing a row.
   const hasPlace = room > (isNarrow ? 1 : toDo.length);
   return isTodayDone && hasPlace ? { news: 'todayDone', places: 1 } : { news: null, places: 0 };

@@ -3,7 +3,7 @@ import { dayLabel, formatDay, formatTime } from '../date-labels';
 import type { Chore, Locale } from '../model';
 import { rowView, type RowView } from '../row-view';
 import { glanceWordsFor } from '../words/glance';
-import type { WidgetMetrics } from './layout';
+import { lettersIn, linesIn, type WidgetMetrics } from './layout';
 import { words, type Cell, type Line, type Piece } from './lines';
 import { askPath, LIST_PATH } from './paths';
 import type { Snapshot } from './snapshot';
@@ -55,8 +55,9 @@ function circleCell(row: RowView, place: number, metrics: WidgetMetrics, locale:
 
 /** The runs that start with the title, and those at the end of the row. The title comes first. */
 function arrange(row: RowView, detail: string | null, metrics: WidgetMetrics): Piece[][][] {
-  const { shape, rowFont, smallFont, badge: size } = metrics;
-  const title = words(row.title, rowFont, row.done ? 'muted' : 'ink');
+  const { shape, width, checkWidth, inset, rowHeight, rowFont, smallFont, badge: size } = metrics;
+  const lines = detail ? 1 : linesIn(rowHeight, rowFont);
+  const title = words(row.title, rowFont, row.done ? 'muted' : 'ink', { lines });
   const tone = row.overdue ? 'overdue' : 'muted';
   const small = detail ? [words(detail, smallFont, tone, { isRigid: shape === 'low' })] : [];
   const badges = row.badges.map((one): Piece => ({
@@ -67,8 +68,9 @@ function arrange(row: RowView, detail: string | null, metrics: WidgetMetrics): P
   }));
   if (shape === 'low') return [[[title]], [[...small, ...badges]]];
   if (shape === 'roomy') return [[[title], small], [badges]];
-  if (detail) return [[[title], [...badges, ...small]], []];
-  return [[[{ ...title, lines: 2 }]], badges.map((badge) => [badge])];
+  const needsWidth = row.title.length > lettersIn(width - checkWidth - inset - size, rowFont);
+  if (detail && needsWidth) return [[[title], [...badges, ...small]], []];
+  return [[[title], small], badges.map((badge) => [badge])];
 }
 
 /** `place` counts rows from the heading, with any note above as the rows that it covers. */
@@ -91,7 +93,8 @@ export function rowLine(
     circleCell(row, place, metrics, locale),
     { width: 'rest', gap: 3, runs: main, control: { action: { path: LIST_PATH }, label } },
   ];
-  if (end.length > 0) cells.push({ width: 'content', gap: 4, runs: end });
+  if (end.length > 0)
+    cells.push({ width: 'content', gap: metrics.shape === 'narrow' ? 2 : 5, runs: end });
   return {
     kind: 'row',
     row: { id, title, done, asks },

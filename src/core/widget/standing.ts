@@ -1,5 +1,6 @@
+import { END_OF_DAY } from '../calendar';
 import type { Chore, Day } from '../model';
-import { bySection } from '../order';
+import { byCreation, bySection } from '../order';
 import type { Snapshot } from './snapshot';
 import { countOn, firstDayOf } from './tally';
 
@@ -13,6 +14,7 @@ export interface Standing {
   ticked: Chore[];
   /** Today's chores were ticked, and what is left has no date or a later one. */
   isTodayDone: boolean;
+  /** The repeat that comes up first, if nothing that was left out can come before it. */
   next: Chore | null;
   latestTick: Chore | null;
   /** The other lists with something due. A count is null where it is past what was tallied. */
@@ -24,6 +26,13 @@ function latestTickOf(chores: readonly Chore[]): Chore | null {
     (latest, chore) => ((chore.tick?.at ?? 0) >= (latest?.tick?.at ?? 0) ? chore : latest),
     null,
   );
+}
+
+function soonestOf(chores: readonly Chore[]): Chore | undefined {
+  const when = ({ dueDate, dueTime }: Chore): string => `${dueDate} ${dueTime ?? END_OF_DAY}`;
+  const isSooner = (a: Chore, b: Chore): boolean =>
+    when(a) === when(b) ? byCreation(a, b) < 0 : when(a) < when(b);
+  return chores.reduce((best, one) => (best && !isSooner(one, best) ? best : one), chores[0]);
 }
 
 function othersOn({ others, takenOn }: Snapshot, today: Day): Standing['others'] {
@@ -41,7 +50,7 @@ export function standingOf(snapshot: Snapshot, chores: readonly Chore[], today: 
   const tickedToday = done.filter(({ tick }) => tick?.day === today);
   const tickedBefore = [...done, ...comingUp].filter(({ tick }) => tick && tick.day !== today);
   const isDue = ({ dueDate }: Chore): boolean => dueDate !== null && dueDate <= today;
-  const [next] = comingUp;
+  const next = soonestOf([...comingUp, ...tickedToday.filter(({ repeat }) => repeat)]);
   const firstLeftOut = firstDayOf(snapshot.rest);
   return {
     toDo,

@@ -4,11 +4,12 @@ import { listOrder } from '../order';
 import { asOf } from '../repeats';
 import { withDone } from '../ticking';
 import { glanceWordsFor } from '../words/glance';
+import { footerLine } from './footer-line';
 import { headingLine } from './heading-line';
-import { FRAME, placesIn, widgetMetrics, type WidgetSize } from './layout';
+import { FRAME, heightOf, placesIn, widgetMetrics, type WidgetSize } from './layout';
 import type { Line } from './lines';
-import { allDoneLine, footerLine, promptLine, todayDoneLine } from './note-lines';
-import { planOf } from './plan';
+import { allDoneLine, promptLine, todayDoneLine } from './note-lines';
+import { planOf, PROMPT_PLACES } from './plan';
 import { rowLine } from './row-line';
 import type { Snapshot } from './snapshot';
 import { standingOf } from './standing';
@@ -44,7 +45,7 @@ export function messageView(message: string, size: WidgetSize, language = ENGLIS
   const strings = glanceWordsFor(language);
   const metrics = widgetMetrics('M', size);
   const heading = { title: strings.appName, count: null, canAdd: false, undoes: null };
-  const places = Math.min(placesIn(metrics, false), metrics.shape === 'narrow' ? 2 : 1);
+  const places = Math.min(placesIn(metrics, false), PROMPT_PLACES);
   return {
     lines: [headingLine(heading, metrics, strings), promptLine(message, places, metrics)],
     opacity: 100,
@@ -71,7 +72,11 @@ export function widgetView(
   const undoes = latestTick && !rows.includes(latestTick) ? latestTick : null;
   const heading = { title: snapshot.listTitle, count, canAdd: true, undoes };
   const lines = [headingLine(heading, metrics, strings)];
-  if (news === 'allDone') lines.push(allDoneLine(next, places, metrics, now.day, snapshot.locale));
+  if (news === 'allDone') {
+    const isAlone = rows.length === 0 && !footer;
+    const height = isAlone ? metrics.room - FRAME.gap : heightOf(places, metrics);
+    lines.push(allDoneLine(next, height, metrics, now.day, snapshot.locale));
+  }
   if (news === 'todayDone') lines.push(todayDoneLine(metrics, strings));
   if (news === 'openForMore') lines.push(promptLine(strings.widget.openForMore, places, metrics));
   lines.push(...rows.map((chore, index) => rowLine(chore, places + index, snapshot, now, metrics)));

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
 import { TEXT_SIZES } from '../../core/model';
+import { newTap, type Tap } from '../../core/widget/taps';
 import { Button } from '../parts/button';
 import { Choices } from '../parts/choices';
 import { Line, Section } from '../parts/section';
@@ -9,23 +10,49 @@ import { PercentSlider } from '../parts/slider';
 import { Type } from '../parts/type';
 import { useDevice, useEngine, useEngineState } from '../shell/context';
 import { strings } from '../strings';
+import { GUTTER } from '../theme/theme';
 import { Wallpaper } from '../widget/wallpaper';
 
 const words = strings.settings;
 const SIZES = TEXT_SIZES.map((value) => ({ value, label: words.textSizes[value] }));
 
 const styles = StyleSheet.create({
-  wallpaper: { height: 236, borderRadius: 10 },
+  preview: { gap: 6 },
+  // From edge to edge like a home screen, which gives the widget its real width.
+  wallpaper: { height: 268, marginHorizontal: -GUTTER },
+  caption: { paddingHorizontal: 12 },
   percent: { marginRight: 6 },
 });
 
-export function WidgetSection(): ReactNode {
+/** The real list, with a queue of its own that the app never reads. */
+function Preview(): ReactNode {
   const engine = useEngine();
-  const { dispatch } = engine;
-  const { widgetPage } = useDevice();
   const state = useEngineState((all) => all);
-  const { widgetTextSize, widgetOpacity } = state.settings;
   const snapshot = useMemo(() => engine.snapshotOf(state), [engine, state]);
+  const [taps, setTaps] = useState<Tap[]>([]);
+  return (
+    <View style={styles.preview}>
+      <Wallpaper
+        snapshot={snapshot}
+        taps={taps}
+        now={state.now.at}
+        onOpen={router.dismissTo}
+        onSetDone={(taskId, done) =>
+          setTaps([...taps, newTap('preview', taskId, done, Date.now())])
+        }
+        style={styles.wallpaper}
+      />
+      <Type variant="caption" tone="muted" style={styles.caption}>
+        {strings.widget.preview}
+      </Type>
+    </View>
+  );
+}
+
+function Controls(): ReactNode {
+  const { dispatch } = useEngine();
+  const { widgetPage } = useDevice();
+  const { widgetTextSize, widgetOpacity } = useEngineState((state) => state.settings);
 
   return (
     <Section heading={words.widget}>
@@ -45,16 +72,18 @@ export function WidgetSection(): ReactNode {
         step={10}
         onChange={(value) => dispatch({ type: 'editSettings', edit: { widgetOpacity: value } })}
       />
-      <Wallpaper
-        snapshot={snapshot}
-        now={state.now.at}
-        onOpen={router.dismissTo}
-        onSetDone={(taskId, done) => dispatch({ type: 'setDone', taskIds: [taskId], done })}
-        style={styles.wallpaper}
-      />
       {widgetPage && (
         <Button label={words.openWidget} onPress={() => void Linking.openURL('/widget')} />
       )}
     </Section>
+  );
+}
+
+export function WidgetSection(): ReactNode {
+  return (
+    <>
+      <Controls />
+      <Preview />
+    </>
   );
 }

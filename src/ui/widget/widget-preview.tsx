@@ -1,4 +1,4 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import type { Scheme } from '../../core/palette';
 import { widgetColors, type WidgetColors } from '../../core/widget/colors';
@@ -15,7 +15,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', borderRadius: FRAME.plateRadius },
   cell: { justifyContent: 'center' },
   run: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  words: { textAlign: 'left' },
   symbol: { flexShrink: 0 },
 });
 
@@ -39,73 +38,58 @@ function PieceView({ piece, colors }: { piece: Piece; colors: WidgetColors }): R
     fontSize: size,
     lineHeight: size * LEADING,
     fontWeight: piece.isBold ? '700' : '400',
+    textAlign: piece.isCentred ? 'center' : 'left',
     flexShrink: piece.isRigid ? 0 : 1,
   } as const;
   return (
-    <Text allowFontScaling={false} numberOfLines={piece.lines} style={[styles.words, style]}>
+    <Text allowFontScaling={false} numberOfLines={piece.lines} style={style}>
       {piece.text}
     </Text>
   );
 }
 
-function widthOf({ width }: Cell): ViewStyle {
+function widthOf({ width, gap }: Cell): ViewStyle {
   if (width === 'rest') return { flex: 1 };
-  return width === 'content' ? {} : { width, alignItems: 'center' };
+  return width === 'content' ? { paddingStart: gap } : { width, alignItems: 'center' };
 }
 
-interface LineProps {
-  line: Line;
+interface CellProps {
+  cell: Cell;
+  /** A row's title only opens the app, so the keyboard passes it by. */
+  isInRow: boolean;
   colors: WidgetColors;
-  /** The task last pressed, whose circle keeps the keyboard's focus. */
-  pressed: RefObject<string | null>;
   onAction(action: Action): void;
 }
 
-function LineView({ line, colors, pressed, onAction }: LineProps): ReactNode {
-  const [paddingStart, paddingEnd] = line.inset;
-  const plate = { height: line.height, backgroundColor: colors[line.fill] };
-  const taskId = line.kind === 'row' ? line.row.id : null;
-  const takeFocus = (circle: View | null): void => {
-    if (!circle || pressed.current !== taskId) return;
-    pressed.current = null;
-    circle.focus();
-  };
-  const cells = line.cells.map((cell, index) => {
-    const { control, gap } = cell;
-    const style = [styles.cell, widthOf(cell)];
-    const runs = cell.runs.map((run, index) => (
-      <View key={index} style={[styles.run, { gap }]}>
-        {run.map((piece, index) => (
-          <PieceView key={index} piece={piece} colors={colors} />
-        ))}
-      </View>
-    ));
-    if (!control) {
-      return (
-        <View key={index} style={style}>
-          {runs}
-        </View>
-      );
-    }
-    const { action, label, box } = control;
-    const checkbox = { role: 'checkbox', 'aria-checked': box?.isChecked, ref: takeFocus } as const;
-    return (
-      <Touch
-        // With a new meaning it is a new control, which the second half of a double tap passes by.
-        key={`${index} ${label} ${box?.isChecked} ${'target' in action && action.target.taskId}`}
-        {...(box ? checkbox : { tabIndex: taskId ? -1 : 0 })}
-        aria-label={label}
-        style={style}
-        onPress={() => {
-          pressed.current = box ? taskId : null;
-          onAction(action);
-        }}
-      >
-        {runs}
-      </Touch>
-    );
-  });
-  return <View style={[styles.line, plate, { paddingStart, paddingEnd }]}>{cells}</View>;
+function CellView({ cell, isInRow, colors, onAction }: CellProps): ReactNode {
+  const { control, gap } = cell;
+  const style = [styles.cell, widthOf(cell)];
+  const runs = cell.runs.map((run, index) => (
+    <View key={index} style={[styles.run, { gap }]}>
+      {run.map((piece, index) => (
+        <PieceView key={index} piece={piece} colors={colors} />
+      ))}
+    </View>
+  ));
+  if (!control) return <View style={style}>{runs}</View>;
+  const { action, label, box } = control;
+  return (
+    <Touch
+      once
+      role={box ? 'checkbox' : 'button'}
+      aria-checked={box?.isChecked}
+      aria-label={label}
+      tabIndex={isInRow && !box ? -1 : 0}
+      style={style}
+      onPress={() => onAction(action)}
+    >
+      {runs}
+    </Touch>
+  );
+}
+
+function plateOf({ height, fill, inset }: Line, colors: WidgetColors): ViewStyle {
+  return { height, backgroundColor: colors[fill], paddingStart: inset[0], paddingEnd: inset[1] };
 }
 
 interface WidgetPreviewProps {
@@ -118,18 +102,24 @@ interface WidgetPreviewProps {
 /** The widget in React Native: for Settings, and for the browser. */
 export function WidgetPreview({ view, size, scheme, onAction }: WidgetPreviewProps): ReactNode {
   const colors = widgetColors(scheme, view.opacity);
-  const pressed = useRef<string | null>(null);
   const frame = { width: size.width, height: size.height, backgroundColor: colors.background };
   return (
     <View testID="widget" style={[styles.widget, frame]}>
       {view.lines.map((line, index) => (
-        <LineView
+        <View
           key={line.kind === 'row' ? line.row.id : index}
-          line={line}
-          colors={colors}
-          pressed={pressed}
-          onAction={onAction}
-        />
+          style={[styles.line, plateOf(line, colors)]}
+        >
+          {line.cells.map((cell, index) => (
+            <CellView
+              key={index}
+              cell={cell}
+              isInRow={line.kind === 'row'}
+              colors={colors}
+              onAction={onAction}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );

@@ -52,6 +52,7 @@ function drawPiece(piece: Piece, key: number, colors: WidgetColors): ReactElemen
         allowFontScaling={false}
         style={{
           fontSize: size,
+          textAlign: piece.isCentred ? 'center' : 'left',
           fontWeight: piece.isBold ? 'bold' : 'normal',
           color: colors[piece.tone],
         }}
@@ -71,9 +72,9 @@ function clickOf({ action, label, box }: Control): FlexWidgetProps {
       };
 }
 
-function widthOf({ width }: Cell): FlexWidgetStyle {
+function widthOf({ width, gap }: Cell): FlexWidgetStyle {
   if (width === 'rest') return { flex: 1, width: 0 };
-  return width === 'content' ? {} : { width, alignItems: 'center' };
+  return width === 'content' ? { paddingLeft: gap } : { width, alignItems: 'center' };
 }
 
 function drawLine(line: Line, key: number, colors: WidgetColors): ReactElement {

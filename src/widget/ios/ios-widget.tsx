@@ -43,7 +43,10 @@ function drawPiece(piece: Piece, key: number, colors: WidgetColors): ReactElemen
       </HStack>
     );
   }
-  const wrapping = [m.lineLimit(piece.lines), m.multilineTextAlignment('leading')];
+  const wrapping = [
+    m.lineLimit(piece.lines),
+    m.multilineTextAlignment(piece.isCentred ? 'center' : 'leading'),
+  ];
   return (
     <HStack key={key} modifiers={[m.layoutPriority(piece.isRigid ? 1 : 0)]}>
       <Text modifiers={[...type(size, piece.isBold, colors[piece.tone]), ...wrapping]}>
@@ -53,8 +56,9 @@ function drawPiece(piece: Piece, key: number, colors: WidgetColors): ReactElemen
   );
 }
 
-function roomOf({ width }: Cell, height: number): Modifier[] {
-  if (width === 'content') return [m.frame({ height }), m.layoutPriority(1)];
+function roomOf({ width, gap }: Cell, height: number): Modifier[] {
+  if (width === 'content')
+    return [m.padding({ leading: gap }), m.frame({ height }), m.layoutPriority(1)];
   if (width !== 'rest') return [m.frame({ width, height })];
   return [m.frame({ maxWidth: ALL, alignment: 'leading' }), m.frame({ height })];
 }
@@ -67,8 +71,9 @@ function drawCell(cell: Cell, key: number, height: number, colors: WidgetColors)
     const label = control.box?.label ?? control.label;
     modifiers.push(m.contentShape(m.shapes.rectangle()), m.accessibilityLabel(label));
   }
+  const alignment = typeof cell.width === 'number' ? 'center' : 'leading';
   const content = (
-    <VStack key={key} alignment="leading" spacing={0} modifiers={modifiers}>
+    <VStack key={key} alignment={alignment} spacing={0} modifiers={modifiers}>
       {cell.runs.map((run, index) => (
         <HStack key={index} spacing={cell.gap}>
           {run.map((piece, index) => drawPiece(piece, index, colors))}
