@@ -10,6 +10,7 @@ process.env.TZ = 'America/New_York';
 export default defineConfig({
   testDir: 'tests/browser',
   outputDir: 'test-results/browser',
+  snapshotPathTemplate: '{testDir}/pictures/{arg}{ext}',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   timeout: 90_000,

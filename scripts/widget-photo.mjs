@@ -4,18 +4,23 @@ export const WIDGET_SIZES = {
   large: { width: 338, height: 354 },
 };
 
+/** Gives the widget on an open /widget page one size. It takes the window, less a margin of 16. */
+export async function sizeWidget(page, { width, height }) {
+  await page.addStyleTag({ content: 'h1 { display: none !important }' });
+  await page.setViewportSize({ width: width + 32, height: height + 32 });
+  await page.waitForFunction((wanted) => {
+    const widget = globalThis.document.querySelector('[data-testid=widget]');
+    return `${widget?.offsetWidth} ${widget?.offsetHeight}` === wanted;
+  }, `${width} ${height}`);
+}
+
 /** Photographs the browser's widget at one size, on a clear ground. */
-export async function photographWidget(page, { width, height }, path) {
+export async function photographWidget(page, size, path) {
   await page.goto('/widget');
-  const widget = page.getByTestId('widget');
-  await widget.waitFor();
+  await sizeWidget(page, size);
   await page.addStyleTag({
-    content: `h1 { display: none !important }
-      body, body :not([data-testid=widget], [data-testid=widget] *) { background: none !important }
+    content: `body, body :not([data-testid=widget], [data-testid=widget] *) { background: none !important }
       :root { color-scheme: normal }`,
   });
-  // The widget takes the window, less a margin of 16.
-  await page.setViewportSize({ width: width + 32, height: height + 32 });
-  await page.waitForTimeout(300);
-  return widget.screenshot({ path, omitBackground: true });
+  return page.getByTestId('widget').screenshot({ path, omitBackground: true });
 }

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { at, DAILY } from '../support/home';
-import { BOTH, newPhone, onboarded, storedEvents } from './phone-test';
+import { at, DAILY, weekly } from '../support/home';
+import { BOTH, launch, newPhone, onboarded, storedEvents } from './phone-test';
 
 const openRows = async (phone) =>
   (await phone.open()).state.rows.map(({ title, tick }) => (tick ? '✓' : '') + title);
@@ -109,6 +109,51 @@ describe.each(BOTH)('the widget on %s', (os) => {
     expect(phone.widgetRows()).toEqual(['d', '✓a', '✓b', '✓c']);
   });
 
+  test('undoes a tick whose row is hidden, at once, and a double tap on Undo undoes one', async () => {
+    const phone = await onboarded(os);
+    for (const title of ['a', 'b', 'c']) await phone.add(title);
+    await phone.set({ hideCompleted: true });
+    phone.kill();
+    await phone.tapWidget('a');
+    await phone.tapWidget('b');
+    expect(phone.widget().undo.label).toBe('Undo: b');
+    for (const _half of [1, 2]) {
+      phone.now += 200;
+      await phone.touch(phone.widget().undo)();
+    }
+    expect(phone.widgetRows()).toEqual(['b', 'c']);
+    await phone.open();
+    expect(storedEvents(phone)).toMatchObject([{ title: 'a' }]);
+  });
+
+  test('the circle of a repeat ticked on an earlier day opens the app at its question', async () => {
+    const phone = await onboarded(os);
+    const id = await phone.add('Hoover', { repeat: weekly([3]) });
+    await phone.tapWidget('Hoover');
+    await phone.goTo('2027-01-07 09:00');
+    const [{ link, target, isDone }] = phone.widget().boxes;
+    expect([link, target, isDone]).toEqual([`choresfortwo:///?ask=${id}`, undefined, true]);
+
+    phone.launchUrl = 'choresfortwo:///settings';
+    const screen = await launch(phone, 'Hide completed');
+    phone.runtime.emit('url', { url: link });
+    await expect.poll(() => screen.texts().includes('Hide completed')).toBe(false);
+    expect(screen.ofType(/^RNSScreen$/)).toHaveLength(1);
+  });
+
+  test('counts what is due in another list on a later day, and opens the app from there', async () => {
+    const phone = await onboarded(os);
+    await phone.add('Bins', { dueDate: '2027-01-08' });
+    await phone.dispatch({ type: 'addList', title: 'Shopping' });
+    expect(phone.widget().texts).toEqual(['Shopping', '0', 'All done.']);
+    phone.kill();
+    await phone.goTo('2027-01-08 09:00');
+    expect(phone.widget().controls.at(-1)).toEqual({
+      label: 'Chores: 1 due',
+      link: 'choresfortwo:///',
+    });
+  });
+
   test('shows whole graphemes, the 24-hour clock and overdue, and shortens only the title', async () => {
     const phone = await onboarded(os, '2027-01-06 16:00', '👩‍🌾 Jo', 'e\u0301lise');
     const title = 'long '.repeat(24).trim();
@@ -161,6 +206,19 @@ describe('on iOS', () => {
       }
     }
     expect(rowCounts).toEqual([3, 2, 3, 1, 6, 3]);
+  });
+
+  test('on a tinted home screen no opaque fill lies under any text', async () => {
+    const phone = await onboarded('ios');
+    await phone.add('Dishes', { assignee: 'both', repeat: DAILY });
+    await phone.add('milk', { assignee: 'both' });
+    await phone.tapWidget('Dishes');
+    const fills = phone
+      .widget({ widgetRenderingMode: 'accented' })
+      .nodes.flatMap(({ props }) => props.modifiers ?? [])
+      .filter(({ $type }) => $type === 'background')
+      .map((modifier) => JSON.stringify(modifier).match(/#\w+/)[0]);
+    expect(new Set(fills)).toEqual(new Set(['#00000000', '#FFFFFF20', '#FFFFFF40']));
   });
 
   test('a press counts though its row has since left the widget', async () => {

@@ -22,6 +22,10 @@ export function readView({ lines }) {
     rows,
     count: /^\d+$/.test(textsOf(heading)[1]) ? Number(textsOf(heading)[1]) : null,
     titles: rows.map(({ title, done }) => (done ? '✓' : '') + title),
+    /** Each row's small words and badges, by its title. */
+    details: Object.fromEntries(
+      lines.filter(({ row }) => row).map((line) => [line.row.title, textsOf(line).slice(1)]),
+    ),
     notes: lines.filter(({ kind }) => kind === 'note').flatMap(textsOf),
     undo: controls.find(({ label }) => label.startsWith('Undo: ')),
   };
