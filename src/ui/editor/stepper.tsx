@@ -57,6 +57,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
             aria-label={label}
             inputMode="numeric"
             selectTextOnFocus
+            maxLength={20}
             value={isValid ? String(value) : typed}
             onChangeText={type}
             style={[styles.number, { width: TARGET * useTextScale() }]}

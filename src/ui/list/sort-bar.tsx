@@ -14,8 +14,14 @@ import { GUTTER, LARGE_TEXT, TARGET, usePalette } from '../theme/theme';
 const words = strings.list;
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GUTTER + 4, gap: 8 },
-  progress: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER + 4,
+    columnGap: 8,
+  },
+  progress: { flexGrow: 1 },
   sort: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
 
@@ -26,7 +32,7 @@ function Progress(): ReactNode {
     return rows.length > 0 ? words.progress(toDo.length, isLarge ? 0 : done.length) : '';
   });
   return (
-    <Type variant="caption" tone="muted" numberOfLines={2} style={styles.progress}>
+    <Type variant="caption" tone="muted" style={styles.progress}>
       {text}
     </Type>
   );

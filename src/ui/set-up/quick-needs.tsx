@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { suggestedTime } from '../../core/calendar';
 import type { Day, Rule, Task } from '../../core/model';
@@ -30,13 +30,11 @@ interface QuickNeedsProps {
 export function QuickNeeds({ task, quick, onPicked }: QuickNeedsProps): ReactNode {
   const { now, locale } = useSurroundings();
   const { askOnce } = useNotificationAccess();
-  const [wasTimeAsked, setTimeAsked] = useState(false);
   const { draft, kind, change } = quick;
   const { rule } = draft;
   const { repeat, dueDate, dueTime } = task;
 
   const toggleReminder = (): void => {
-    setTimeAsked(true);
     if (dueTime) return change({ dueTime: null, reminderOffsetMin: null });
     change({ dueTime: suggestedTime(dueDate, now), reminderOffsetMin: 0 });
     void askOnce();
@@ -92,7 +90,6 @@ export function QuickNeeds({ task, quick, onPicked }: QuickNeedsProps): ReactNod
             kind="time"
             label={strings.editor.dueAt}
             value={dueTime}
-            opensAtOnce={wasTimeAsked}
             onChange={(time) => change({ dueTime: time })}
           />
         </View>
