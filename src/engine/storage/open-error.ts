@@ -8,18 +8,18 @@ export type Finding =
   | { code: 'record'; table: string }
   | { code: 'tables' | 'settings' };
 
-/** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB. No binding passes on the code. */
+/** No binding passes on SQLITE_CORRUPT or SQLITE_NOTADB, so they are known by their words. */
 export function isDamage(cause: string): boolean {
-  return /malformed|not a database/i.test(cause);
+  return /^damaged$|malformed|not a database/i.test(cause);
 }
 
-/** Its message is empty, unless the system gave the cause in its own words. */
+/** Its message is the system's own words for the cause. With a finding, it is the fault's code. */
 export class OpenError extends Error {
   readonly fault: OpenFault;
   readonly finding: Finding | null;
 
   constructor(fault: OpenFault, finding: Finding | null = null, cause = '') {
-    super(cause);
+    super(finding ? fault : cause);
     this.fault = fault;
     this.finding = finding;
   }

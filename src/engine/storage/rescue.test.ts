@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { at, DAILY } from '../../../tests/support/home';
 import { Rig } from '../../../tests/support/rig';
 import { test } from '../../../tests/support/rig-test';
+import { isDamage } from './open-error';
 
 const PAGE = 4096;
 const OLD_EVENTS = 2000;
@@ -83,6 +84,21 @@ test('an old tick that was taken back is not brought back with the history', asy
   await rig.setDone(unticked, false);
   await rig.engine.rescue();
   expect(rig.stored('events')).toMatchObject([{ title: 'kept' }]);
+});
+
+test('an unreadable event that a corrected clock reaches is damage, which a rescue mends', async ({
+  rig,
+}) => {
+  for (const id of await rig.addAll(['milk', 'eggs'])) await rig.setDone(id);
+  rig.connection.db.exec("UPDATE events SET json = '{}' WHERE json LIKE '%eggs%'");
+  rig.now = at('2030-01-06 09:00');
+  await rig.restart();
+  rig.now = at('2027-01-07 09:00');
+  await rig.engine.refresh();
+  expect(isDamage(rig.engine.state.saveFailure)).toBe(true);
+  await rig.engine.rescue();
+  expect(rig.engine.state.saveFailure).toBeNull();
+  expect([...rig.engine.household.events.values()]).toMatchObject([{ title: 'milk' }]);
 });
 
 test('what is changed during a rescue is saved in the new file', async ({ rig }) => {
