@@ -7,9 +7,9 @@ export const system = {
       title: 'Open Chores for Two',
       body: 'A chore is due. Open the app to keep your reminders coming.',
     },
-    blocked: 'Notifications are off, so reminders will not appear. Your tasks are saved.',
+    blocked: 'Notifications are off, so reminders will not appear.',
     blockedInBrowser:
-      'Notifications are off, so reminders will not appear. Your tasks are saved. Allow notifications for this site under the icon in the address bar.',
+      'Notifications are off, so reminders will not appear. Allow notifications for this site under the icon in the address bar.',
     late: 'Reminders may come late, even after a chore is due, until you allow “Alarms & reminders”.',
     browserHelp: 'Allow notifications for this site under the icon in the address bar.',
     failed: (cause: string): string => `Reminders could not be set (${cause}). Trying again.`,
