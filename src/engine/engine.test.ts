@@ -180,7 +180,9 @@ test.for([
 
 describe('the recap', () => {
   const titlesInRecap = ({ engine: { household, state } }) =>
-    recapOf(household.events.values(), state.settings, state.now.at, state.locale).titles.map(({ title }) => title);
+    recapOf(household.events.values(), state.settings, state.now.at, state.locale).titles.map(
+      ({ title }) => title,
+    );
 
   test('has the whole of its seven days from the moment the app opens', async ({ rig }) => {
     await rig.setDone(await rig.add('milk'));

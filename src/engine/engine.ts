@@ -2,11 +2,11 @@ import { momentOf, type Moment } from '../core/calendar';
 import type { Command, Decision } from '../core/commands/command';
 import { decide } from '../core/commands/decide';
 import { causeOf } from '../core/errors';
-import { lastAppliedTap, listsOldestFirst, type Household, type Write } from '../core/household';
+import { listsOldestFirst, type Household, type Write } from '../core/household';
 import type { ChoreList, Locale, Settings, Task } from '../core/model';
 import type { Snapshot } from '../core/widget/snapshot';
 import { takeSnapshot } from '../core/widget/take-snapshot';
-import { parseQueue, tapsAfter } from '../core/widget/taps';
+import { parseQueue } from '../core/widget/taps';
 import { OrderedList } from './ordered-list';
 import type { Ports } from './ports';
 import { readerOf, type Reader } from './reader';
@@ -171,9 +171,11 @@ export class Engine {
 
   private async drainTaps(): Promise<void> {
     const queue = parseQueue(await this.ports.widget.readQueue());
-    const writes = tapsAfter(queue, lastAppliedTap(this.household)).flatMap(
-      (tap) => this.apply({ type: 'widgetTap', tap }).writes,
-    );
+    // A crash can bring back an older queue, which ends before the last tap that was applied.
+    const known = queue.findLastIndex(({ id }) => this.household.appliedTaps.includes(id));
+    const writes = queue
+      .slice(Math.max(0, known))
+      .flatMap((tap) => this.apply({ type: 'widgetTap', tap }).writes);
     if (writes.length > 0) this.show(writes);
   }
 

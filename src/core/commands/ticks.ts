@@ -1,4 +1,4 @@
-import { tasksNamed, type Write } from '../household';
+import { lastAppliedTap, tasksNamed, type Write } from '../household';
 import type { Task } from '../model';
 import { withDone, type Ticking } from '../ticking';
 import { NOTHING, putTask, type CommandOf, type Context, type Outcome } from './command';
@@ -27,9 +27,10 @@ export function setDone(command: CommandOf<'setDone'>, context: Context): Outcom
 
 export function widgetTap({ tap }: CommandOf<'widgetTap'>, context: Context): Outcome {
   const { appliedTaps, tasks } = context.household;
-  if (appliedTaps.includes(tap.id)) return NOTHING;
-  const task = tasks.get(tap.taskId);
-  const row = [...appliedTaps, tap.id].slice(-REMEMBERED_TAPS);
+  if (lastAppliedTap(context.household) === tap.id) return NOTHING;
+  // One that is known counts for nothing, but is the one to acknowledge: the widget still has it.
+  const task = appliedTaps.includes(tap.id) ? undefined : tasks.get(tap.taskId);
+  const row = [...appliedTaps.filter((id) => id !== tap.id), tap.id].slice(-REMEMBERED_TAPS);
   return { writes: [...(task ? tickWrites(task, tap, context) : []), { table: 'taps', row }] };
 }
 

@@ -38,6 +38,7 @@ export function ListScreen(): ReactNode {
   return (
     <Screen>
       <View style={styles.fill} {...touchHandlers}>
+        <View role="heading" aria-level={1} aria-label={strings.appName} />
         <View style={styles.top}>
           <ListChips />
           <ListMenu />
