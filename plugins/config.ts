@@ -3,7 +3,7 @@ import type { ConfigPlugin } from 'expo/config-plugins';
 import { version } from '../package.json';
 import { BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
 import { PALETTES } from '../src/core/palette';
-import { en as strings } from '../src/core/words/en/all';
+import { en as strings } from '../src/core/words/en/app';
 import { adIds } from './ad-ids';
 import { AD_NETWORKS } from './ad-networks';
 import { withAndroidFiles } from './edits';

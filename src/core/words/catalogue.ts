@@ -1,5 +1,5 @@
 import type { Locale } from '../model';
-import { en } from './en/all';
+import { en } from './en/app';
 
 /** Every sentence that the user reads. */
 export type Words = typeof en;
