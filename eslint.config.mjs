@@ -57,7 +57,7 @@ const noIteratorHelpers = {
 };
 
 export default defineConfig(
-  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', '**/*.generated.js'] },
+  { ignores: ['dist', 'ios', 'android', '.expo', '.stryker', 'test-results', '**/*.generated.js'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {

@@ -18,6 +18,10 @@ export default defineConfig({
   },
   test: {
     server: { deps: { inline: [/persister-expo-sqlite/] } },
+    tags: [
+      { name: 'slow', description: 'Too slow to run for every mutant.' },
+      { name: 'travels', description: 'Changes the time zone, which a worker thread cannot.' },
+    ],
     projects: [
       project('unit', NEW_YORK, { include: ['{src,plugins}/**/*.test.ts'] }),
       ...OTHER_ZONES.map((zone) => project(zone, zone, { include: ['src/core/**/*.test.ts'] })),

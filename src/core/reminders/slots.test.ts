@@ -137,7 +137,7 @@ describe('a press on the iOS widget', () => {
     ).toEqual([0, 70, 1]);
   });
 
-  test('gives the same next reminders as the app would, over 200 presses', () => {
+  test('gives the same next reminders as the app would, over 200 presses', { tags: 'slow' }, () => {
     const random = chance(43);
     const home = new Home();
     const ids = [DAILY, everyDays(3), weekly([1, 4]), weekly([2], 2), monthly(31), null].map(

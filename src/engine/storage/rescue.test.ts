@@ -135,29 +135,32 @@ test('a rescue that fails at any step changes nothing, and the next one is whole
   expect((await rig.restart()).engine.state.rows).toMatchObject([{ id: eggs }]);
 }, 60_000);
 
-test('a kill at any step of a rescue leaves the old file in use, or the new one whole', async ({
-  rig,
-}) => {
-  await rig.setDone(await rig.add('milk'));
-  const saved = householdOf(rig);
-  refuseSaves(rig);
-  await rig.add('eggs');
+test(
+  'a kill at any step of a rescue leaves the old file in use, or the new one whole',
+  { tags: 'slow' },
+  async ({ rig }) => {
+    await rig.setDone(await rig.add('milk'));
+    const saved = householdOf(rig);
+    refuseSaves(rig);
+    await rig.add('eggs');
 
-  // The folder as it is between two steps is what a kill would leave.
-  const remains = [];
-  const keepRemains = () => {
-    remains.push(new Rig());
-    cpSync(rig.folder, remains.at(-1).folder, { recursive: true });
-  };
-  refuseSaves(rig, keepRemains);
-  await rig.engine.rescue();
-  keepRemains();
+    // The folder as it is between two steps is what a kill would leave.
+    const remains = [];
+    const keepRemains = () => {
+      remains.push(new Rig());
+      cpSync(rig.folder, remains.at(-1).folder, { recursive: true });
+    };
+    refuseSaves(rig, keepRemains);
+    await rig.engine.rescue();
+    keepRemains();
 
-  const found = [];
-  for (const killed of remains) {
-    found.push(householdOf(await killed.open()));
-    await killed.dispose();
-  }
-  expect(found.length).toBeGreaterThan(15);
-  expect(found).toEqual([...Array(found.length - 1).fill(saved), householdOf(rig)]);
-}, 60_000);
+    const found = [];
+    for (const killed of remains) {
+      found.push(householdOf(await killed.open()));
+      await killed.dispose();
+    }
+    expect(found.length).toBeGreaterThan(15);
+    expect(found).toEqual([...Array(found.length - 1).fill(saved), householdOf(rig)]);
+  },
+  60_000,
+);
