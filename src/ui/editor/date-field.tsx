@@ -15,6 +15,8 @@ export interface DateFieldProps {
   locale: Locale;
   /** Opens its picker as it appears, where the system allows that. */
   opensAtOnce?: boolean;
+  /** In a browser, looks like the chips that it stands among. */
+  isChip?: boolean;
   onChange(value: string): void;
   /** In a browser the field takes the focus. This says when its picker is done with it. */
   onPicked?(): void;

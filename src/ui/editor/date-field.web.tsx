@@ -12,15 +12,18 @@ import type { DateFieldProps } from './date-field';
 /** While a year is being typed it passes through 0002, 0020 and 0202. */
 const YEARS = { min: '2000-01-01', max: '2199-12-31' };
 
+const CHIP = { borderBlock: '5px solid transparent', borderRadius: '17px / 22px' };
+
 export function DateField({
   label,
   kind,
   value,
   opensAtOnce,
+  isChip,
   onChange,
   onPicked,
 }: DateFieldProps): ReactNode {
-  const { ink, control } = usePalette();
+  const { ink, control, raised } = usePalette();
   const input = useRef<HTMLInputElement>(null);
   // What is typed so far, for as long as it is no whole date or time.
   const [partial, setPartial] = useState<string | null>(null);
@@ -41,7 +44,7 @@ export function DateField({
   }, []);
 
   const style: CSSProperties = {
-    font: `600 ${TYPE.body.fontSize}px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif`,
+    font: `600 ${TYPE[isChip ? 'caption' : 'body'].fontSize}px -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, sans-serif`,
     boxSizing: 'border-box',
     minHeight: TARGET,
     maxWidth: '100%',
@@ -50,6 +53,7 @@ export function DateField({
     borderRadius: 10,
     color: ink,
     background: control,
+    ...(isChip && { ...CHIP, background: `${raised} padding-box` }),
   };
   return (
     <input

@@ -70,7 +70,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
   const palette = usePalette();
   const assignButton = useRef<View>(null);
   const view = rowView(task, names, now, locale);
-  const hasSteps = task.repeat !== null || (!view.done && view.due !== null);
+  const hasSteps = !view.done && view.due !== null;
   const offerSteps = (): void => actions.offerSteps(task, assignButton.current);
 
   return (
@@ -101,7 +101,9 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
         >
           {task.title}
         </Type>
-        {view.due && <Details view={view} reminds={task.reminderOffsetMin !== null} />}
+        {view.due && (
+          <Details view={view} reminds={!view.done && task.reminderOffsetMin !== null} />
+        )}
       </Touch>
       {hasSteps && (
         <Touch

@@ -39,7 +39,7 @@ export function QuickNeeds({ task, quick, onPicked }: QuickNeedsProps): ReactNod
     change({ dueTime: suggestedTime(dueDate, now), reminderOffsetMin: 0 });
     void askOnce();
   };
-  const field = { locale, onPicked };
+  const field = { locale, onPicked, isChip: true };
   const date = (
     <View style={styles.field}>
       <DateField
