@@ -40,11 +40,11 @@ function drawPiece(piece: Piece, key: number, colors: WidgetColors): ReactElemen
       </FlexWidget>
     );
   }
-  // Takes back the padding that a TextView puts around its font, or two lines overflow a row.
-  const marginVertical = -Math.round(size * 0.07);
+  // Takes back the padding that a TextView puts above its font, or two lines overflow a row.
+  const marginTop = -Math.round(size * 0.12);
   // In a run that is only as wide as its pieces, the one with a weight is the one that gives way.
   return (
-    <FlexWidget key={key} style={{ flex: piece.isRigid ? 0 : 1, marginVertical }}>
+    <FlexWidget key={key} style={{ flex: piece.isRigid ? 0 : 1, marginTop }}>
       <TextWidget
         text={piece.text}
         maxLines={piece.lines}
