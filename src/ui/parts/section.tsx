@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, TARGET, themed } from '../theme/theme';
-import { Type } from './type';
+import { Subheading, Type } from './type';
 
 const useStyles = themed((palette) => ({
   section: { gap: 6 },
@@ -31,17 +31,7 @@ export function Section({ heading, note, children }: SectionProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      {heading && (
-        <Type
-          variant="captionStrong"
-          tone="muted"
-          role="heading"
-          aria-level={2}
-          style={styles.aside}
-        >
-          {heading}
-        </Type>
-      )}
+      {heading && <Subheading style={styles.aside}>{heading}</Subheading>}
       <View style={styles.group}>{children}</View>
       {note && (
         <Type variant="caption" tone="muted" aria-live="polite" style={styles.aside}>

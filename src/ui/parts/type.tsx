@@ -25,6 +25,11 @@ export function Type({ variant = 'body', tone = 'ink', style, ...props }: TypePr
   return <Text {...props} style={[variants[variant], tones[tone], style]} />;
 }
 
+/** The small heading over a group. */
+export function Subheading(props: TextProps): ReactNode {
+  return <Type variant="captionStrong" tone="muted" role="heading" aria-level={2} {...props} />;
+}
+
 /** Why an input was refused. Screen readers announce it as it appears. */
 export function Problem({
   text,

@@ -9,7 +9,7 @@ import type { Outcome, Proposal } from '../../core/sharing/outcome';
 import type { Paste } from '../../core/sharing/paste';
 import { Button } from '../parts/button';
 import { Screen } from '../parts/page';
-import { Problem, Type } from '../parts/type';
+import { Problem, Subheading, Type } from '../parts/type';
 import { strings } from '../strings';
 import { GUTTER, themed } from '../theme/theme';
 import { toComeWords } from './outcome-words';
@@ -115,15 +115,7 @@ export function Review({
               contentContainerStyle={styles.lines}
               renderItem={({ item }) =>
                 typeof item === 'string' ? (
-                  <Type
-                    variant="captionStrong"
-                    tone="muted"
-                    role="heading"
-                    aria-level={2}
-                    style={styles.aside}
-                  >
-                    {item}
-                  </Type>
+                  <Subheading style={styles.aside}>{item}</Subheading>
                 ) : (
                   <ReviewRow
                     {...item}

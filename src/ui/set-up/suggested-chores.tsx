@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { seriesFor, SUGGESTIONS, type Suggestion } from '../../core/suggestions';
 import { Button } from '../parts/button';
 import { Chip } from '../parts/chip';
-import { Type } from '../parts/type';
+import { Subheading } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { useAct } from '../shell/notices';
 import { strings } from '../strings';
@@ -44,15 +44,7 @@ export function SuggestedChores({ onAdded, onFinish }: SuggestedChoresProps): Re
   return (
     <View style={styles.panel}>
       <View style={styles.head}>
-        <Type
-          variant="captionStrong"
-          tone="muted"
-          role="heading"
-          aria-level={2}
-          style={styles.heading}
-        >
-          {words.heading}
-        </Type>
+        <Subheading style={styles.heading}>{words.heading}</Subheading>
         {rows.length > 0 && <Button label={words.done} onPress={onFinish} />}
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
