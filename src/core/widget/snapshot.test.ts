@@ -165,6 +165,7 @@ describe('a snapshot', () => {
 describe('a list longer than its snapshot', () => {
   test.each(['added', 'due', 'assignee'])(
     'sorted by %s has the right count on later days, through taps',
+    { tags: 'slow' },
     (sortMode) => {
       const home = generatedHome({ tasks: 3000, seed: 7, now: at('2027-01-06 09:00') });
       home.set({ sortMode });

@@ -310,6 +310,7 @@ describe('other lists', () => {
 
 test.each(Object.keys(WIDGET_STATES))(
   'every line and its text fit whole, at every size: %s',
+  { tags: 'slow' },
   (state) => {
     const home = WIDGET_STATES[state]();
     const taken = home.snapshot();
