@@ -5,18 +5,22 @@ const addMany = (home, count) =>
   home.do({ type: 'addTasks', listId: home.listId, tasks: Array(count).fill({ title: 'x' }) });
 
 describe('order', () => {
-  const home = new Home();
-  home.add('undated', { assignee: 'B' });
-  home.add('today, no time', { dueDate: '2027-01-06' });
-  home.add('tomorrow early', { dueDate: '2027-01-07', dueTime: '06:00', assignee: 'both' });
-  home.tick(home.add('done', { dueDate: '2027-01-01', assignee: 'A' }));
-  home.add('today, 23:58', { dueDate: '2027-01-06', dueTime: '23:58', assignee: 'A' });
+  function mixedHome() {
+    const home = new Home();
+    home.add('undated', { assignee: 'B' });
+    home.add('today, no time', { dueDate: '2027-01-06' });
+    home.add('tomorrow early', { dueDate: '2027-01-07', dueTime: '06:00', assignee: 'both' });
+    home.tick(home.add('done', { dueDate: '2027-01-01', assignee: 'A' }));
+    home.add('today, 23:58', { dueDate: '2027-01-06', dueTime: '23:58', assignee: 'A' });
+    return home;
+  }
 
   test.each([
     ['added', ['undated', 'today, no time', 'tomorrow early', 'today, 23:58', 'done']],
     ['due', ['today, 23:58', 'today, no time', 'tomorrow early', 'undated', 'done']],
     ['assignee', ['today, 23:58', 'undated', 'tomorrow early', 'today, no time', 'done']],
   ])('by %s', (sortMode, titles) => {
+    const home = mixedHome();
     home.set({ sortMode });
     expect(home.titles()).toEqual(titles);
   });
