@@ -6,7 +6,6 @@ const DATE_STYLES = {
   date: { weekday: 'short', day: 'numeric', month: 'short' },
   dateWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   dayAndMonth: { day: 'numeric', month: 'short' },
-  month: { month: 'short' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayLetter: { weekday: 'narrow' },
