@@ -39,6 +39,11 @@ export function openEngine(): Promise<Engine> {
   }));
 }
 
+/** Starts opening before anything waits for it. A failure is shown by whoever asks next. */
+export function openEarly(): void {
+  openEngine().catch(() => undefined);
+}
+
 /** Leaves a damaged database that would not open, so that the next engine starts empty. */
 export async function startAfresh(): Promise<void> {
   const empty = await database.replace(async () => undefined);

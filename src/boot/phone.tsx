@@ -4,7 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { onNotificationEvent } from '../platform/notification-events';
-import { openEngine, wake } from './engine';
+import { openEarly, openEngine, wake } from './engine';
 
 let hasBeenSeen = false;
 
@@ -16,6 +16,7 @@ function watchAppState(onChange: () => void): () => void {
 /** Requires are inlined, so a widget tap or a notification action never loads a screen. */
 function App(): ReactNode {
   void preventAutoHideAsync();
+  openEarly();
   // iOS may mount the app in the background, where the consent form and an ad would load unseen.
   const isSeen = useSyncExternalStore(
     watchAppState,
@@ -34,6 +35,4 @@ export function startPhone(): void {
     await wake(engine);
   });
   registerRootComponent(App);
-  // After a change of zone nothing else may ask. A failure is shown by whoever asks next.
-  openEngine().catch(() => undefined);
 }

@@ -128,8 +128,8 @@ export class Engine {
     await this.loop.run();
   }
 
-  snapshotOf({ rows, now, locale }: EngineState): Snapshot | null {
-    return takeSnapshot(this.household, rows, now, locale);
+  snapshotOf({ rows, now, locale }: EngineState, mostItems?: number): Snapshot | null {
+    return takeSnapshot(this.household, rows, now, locale, mostItems);
   }
 
   async close(): Promise<void> {
@@ -186,7 +186,7 @@ export class Engine {
   }
 
   private publish(): Promise<string | null> {
-    return failureOf(() => this.widget.publish(this.snapshotOf(this.current)));
+    return failureOf(() => this.widget.publish((most) => this.snapshotOf(this.current, most)));
   }
 
   private async reconcile(): Promise<string | null> {

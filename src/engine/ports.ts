@@ -30,7 +30,8 @@ export interface DatabasePort {
 export interface WidgetPort {
   /** The tap queue as the widget stored it. */
   readQueue(): Promise<string | null>;
-  publish(snapshot: Snapshot | null): Promise<void>;
+  /** `top` takes the same snapshot with no more than so many tasks in it. */
+  publish(snapshot: Snapshot | null, top: (mostItems: number) => Snapshot | null): Promise<void>;
 }
 
 export interface RemindersPort {

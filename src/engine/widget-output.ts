@@ -15,11 +15,12 @@ export class WidgetOutput {
     this.published = null;
   }
 
-  async publish(snapshot: Snapshot | null): Promise<void> {
+  async publish(take: (mostItems?: number) => Snapshot | null): Promise<void> {
+    const snapshot = take();
     const content = JSON.stringify({ ...snapshot, updatedAt: 0 });
     if (content === this.published) return;
     this.forget();
-    await this.port.publish(snapshot);
+    await this.port.publish(snapshot, take);
     this.published = content;
   }
 }

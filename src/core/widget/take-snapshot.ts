@@ -77,6 +77,7 @@ export function takeSnapshot(
   ordered: readonly Task[],
   now: Moment,
   locale: Locale,
+  mostItems = Infinity,
 ): Snapshot | null {
   const { settings, lists } = household;
   const list = lists.get(settings.activeListId);
@@ -100,11 +101,11 @@ export function takeSnapshot(
     others: otherLists(household, now.day),
   };
   const room = MOST_BYTES - bytesOf(head);
-  const whole = itemsThatFit(ordered, household, room);
+  const whole = itemsThatFit(ordered.slice(0, mostItems), household, room);
   if (whole.length === ordered.length) return { ...head, items: whole };
 
   const tasks = latestTickFirst(ordered);
-  const items = itemsThatFit(tasks, household, room - REST.bytes);
+  const items = itemsThatFit(tasks.slice(0, mostItems), household, room - REST.bytes);
   const joinings = tasks
     .slice(items.length)
     .filter(({ repeat, tick }) => repeat || !tick)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { sqliteModule } from './sqlite';
@@ -122,14 +122,28 @@ export function turboModules(phone, runtime) {
 export function expoModules(phone, runtime) {
   class FileSystemDirectory {
     constructor(uri) {
+      this.location = uri;
       this.path = fileURLToPath(uri);
     }
     validatePath() {}
+    get uri() {
+      return this.location;
+    }
     get exists() {
       return existsSync(this.path);
     }
     create() {
       mkdirSync(this.path);
+    }
+  }
+  class FileSystemFile extends FileSystemDirectory {
+    textSync() {
+      return readFileSync(this.path, 'utf8');
+    }
+    /** A full disk lets a file be emptied, and then takes nothing. */
+    write(text) {
+      writeFileSync(this.path, phone.isCacheFull ? '' : text);
+      if (phone.isCacheFull) throw new Error('ENOSPC');
     }
   }
   const manifest = { name: 'Chores', slug: 'chores', scheme: 'choresfortwo', extra: {} };
@@ -156,7 +170,7 @@ export function expoModules(phone, runtime) {
     ExpoHaptics: { impactAsync: async () => void phone.calls.push(['haptic']) },
     ExpoSharing: { shareAsync: async (...given) => void phone.calls.push(['shareFile', ...given]) },
     ExpoSplashScreen: { hide: () => phone.calls.push(['hideSplash']) },
-    FileSystem: { FileSystemDirectory, FileSystemFile: class {} },
+    FileSystem: { FileSystemDirectory, FileSystemFile, cacheDirectory: `file://${phone.folder}/` },
     ExpoGo: null,
     ExpoUpdates: null,
   };

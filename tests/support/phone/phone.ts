@@ -58,7 +58,9 @@ export class Phone {
     if (databases.some(({ open }) => open)) this.errors.push('A restart left the database open');
     this.calls.push(['reload']);
     this.kill();
-    this.process(appState !== 'active');
+    const runtime = this.process(appState !== 'active');
+    // A reload draws the screens again, if they were up.
+    if (appState === 'active' && this.os === 'android') runtime.showScreens();
   }
 
   /** Changes `zone` or `language`. On Android, WidgetClock.java and Restart.java hear of it. */

@@ -7,6 +7,7 @@ import { expoModules, turboModules } from './native-modules';
 import { Screen } from './screen';
 
 const scripts = {};
+const engineIds = {};
 
 /** Whatever a test has no use for does nothing. */
 function withNoOps(module) {
@@ -31,6 +32,7 @@ export class Runtime {
   timers = new Set();
   /** The modules that have run: their source, and what they export. */
   loaded = [];
+  factories = new Map();
   callable = {};
 
   constructor(phone, { isHeadless }) {
@@ -83,6 +85,7 @@ export class Runtime {
         this.loaded.push({ factory, module: given[4] });
         factory(...given);
       };
+      this.factories.set(id, factory);
       define(watched, id, dependencies);
     };
     Object.defineProperty(this.context, '__d', { get, set: (given) => (define = given) });
@@ -91,10 +94,10 @@ export class Runtime {
   hasRun = (text) => this.loaded.some(({ factory }) => String(factory).includes(text));
 
   engine() {
-    const { module } = this.loaded.find(({ module }) =>
-      Object.hasOwn(Object(module.exports), 'openEngine'),
-    );
-    return module.exports.openEngine();
+    engineIds[this.phone.os] ??= [...this.factories].find(([, factory]) =>
+      String(factory).includes('.openEngine='),
+    )[0];
+    return this.context.__r(engineIds[this.phone.os]).openEngine();
   }
 
   emit = (...event) => this.callable.RCTDeviceEventEmitter().emit(...event);
