@@ -1,8 +1,11 @@
 module.exports = (api) => {
-  api.cache(true);
+  const isWeb = api.caller((caller) => caller?.platform === 'web');
   return {
     presets: ['babel-preset-expo'],
-    // Turns imports from Paper's index into imports of the few components that we use.
-    plugins: ['react-native-paper/babel'],
+    plugins: [
+      // Turns imports from Paper's index into imports of the few components that we use.
+      'react-native-paper/babel',
+      ...(isWeb ? ['./scripts/babel-web-parts.js'] : []),
+    ],
   };
 };

@@ -36,6 +36,9 @@ const STAYS_PUT = { disabled: true };
 
 const [HEADER, FOOTER] = [<AwayOffer />, <WidgetHint />];
 
+/** A screenful at once. Left alone, FlashList draws two rows, measures, and draws two more. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const keyOf = ({ id }: ListItem): string => id;
 const typeOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
 
@@ -82,6 +85,7 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
         renderItem={renderItem}
         CellRendererComponent={RowCell}
         drawDistance={250}
+        overrideProps={FIRST_DRAW}
         maintainVisibleContentPosition={STAYS_PUT}
         ListHeaderComponent={HEADER}
         ListFooterComponent={FOOTER}

@@ -1,0 +1,2 @@
+// The browser's second script starts here. See index.web.ts.
+import 'expo-router/entry';
