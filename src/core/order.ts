@@ -4,7 +4,7 @@ import { sectionOf, SECTIONS, shownAs, type Section } from './sections';
 
 export type Comparer<T> = (a: T, b: T) => number;
 
-function compareText(a: string, b: string): number {
+export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 

@@ -68,6 +68,12 @@ describe('the plan', () => {
     expect(times(1)).toEqual([at('2027-01-07 09:00')]);
   });
 
+  test('says the list and the time of a chore that is nobody’s', () => {
+    const home = new Home();
+    home.add('Call', reminded('18:00', TODAY));
+    expect(home.plan()[0].body).toBe('Chores · Today 18:00');
+  });
+
   test('keeps a slot for the closing notice where a repeat shares its minute with a one-off', () => {
     const home = new Home();
     home.add('Call', reminded('18:00', TODAY));

@@ -1,5 +1,5 @@
 import { isValid } from 'date-fns/isValid';
-import { dayOf, dateOf, plusDays } from '../calendar';
+import { dateOf, plusDays } from '../calendar';
 import { formatDay } from '../date-labels';
 import type { Day, Time } from '../model';
 import { fold, plainDigits } from '../text';
@@ -78,7 +78,7 @@ function daysWritten(label: string, tags: readonly string[], today: Day): Day[] 
       years[style]
         .flatMap((year) => small.map((day) => `${year}-${month}-${day}`))
         .filter((day) => style !== 'date' || day >= oldest || day.startsWith(today.slice(0, 4)))
-        .filter((day) => isValid(dateOf(day)) && dayOf(dateOf(day)) === day)
+        .filter((day) => isValid(dateOf(day)))
         .filter((day) => plain(formatDay(day, style, tag)) === label),
     );
   return [...new Set(days)];

@@ -27,5 +27,6 @@ export function insertionBetween(old: string, next: string, selection: Selection
   while (same < shorter && old[same] === next[same]) same++;
   while (same + sameAtEnd < shorter && old.at(-1 - sameAtEnd) === next.at(-1 - sameAtEnd))
     sameAtEnd++;
-  return keeping(same, old.length - sameAtEnd) ?? { before: '', inserted: next, after: '' };
+  const end = next.length - sameAtEnd;
+  return { before: next.slice(0, same), inserted: next.slice(same, end), after: next.slice(end) };
 }

@@ -17,6 +17,7 @@ test.each([
   ['letters in brackets', '(a) milk\n(b) eggs'],
   ['an empty bullet', '- milk\n-\n- eggs'],
   ['stamps with no text of their own', '[6/1, 10:15]Kai:\nmilk\n06/01/27, 10:17 - Kai:\neggs'],
+  ['a stamp with no gap', '[6/1, 10:15]Kai: milk\neggs'],
   ['stamps with wide gaps', '[6/1, 10:15] Kai:   milk\n06/01/27, 10:17 - Kai:   eggs'],
   ['a stamp with a surname', '[10:15] Kai Lee: milk\nKai, [06.01.2027 10:15] \neggs'],
 ])('marks go and items stay, with %s', (_name, text) => {
@@ -51,6 +52,7 @@ describe('a line is a heading', () => {
     ['where it opens a message', 'tea\n[6/1, 10:15] Kai: Dairy\n- milk', ['add', 'heading', 'add']],
     ['above an item that ends in a tick', 'Dairy\n- milk ✅', ['heading', 'add']],
     ['where it is a stranger’s stamp', 'Jo, [06.01.2027 10:15]\nmilk', ['heading', 'add']],
+    ['but not where it is Kai’s stamp', '[6/1, 10:15] Kai:\n06/01/27, 10:17 - Kai:\nmilk', ['add']],
     ['but not in the middle of a list', '- tea\neggs\n- milk', ['add', 'add', 'add']],
   ])('%s', (_name, text, kinds) => expect(new Messenger().kinds(text)).toEqual(kinds));
 
@@ -62,6 +64,11 @@ describe('a line is a heading', () => {
     expect(home.kinds('Bins ✅\n- milk')).toEqual(['tick', 'add']);
   });
 });
+
+test.each(['1.x\n2.x', 'A. Smith\nB. Jones', 'a.m. pills\nb.c. notes', '1 egg\n2 eggs'])(
+  '%j only looks numbered',
+  (text) => expect(pasted(text)).toEqual(text.split('\n')),
+);
 
 test('a number stays in sequence past a line that has none', () => {
   expect(pasted('1. milk\neggs\n2. rice')).toEqual(['milk', 'eggs', 'rice']);

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { DAILY, everyDays, weekly } from '../../../tests/support/home';
+import { DAILY, everyDays, US, weekly } from '../../../tests/support/home';
 import { Messenger } from '../../../tests/support/pasting';
+import { plusDays } from '../calendar';
+import { dayLabel } from '../date-labels';
 import { readDueLabel } from './due-label';
 
 function homeWith(title, fields = {}) {
@@ -46,6 +48,14 @@ describe('of two tasks with one title', () => {
     ['☑ milk\n☑ milk', ['alreadyDone', 'tick']],
   ])('where one is ticked, %j finds first the one that it shows', (text, kinds) => {
     expect(twins(1).kinds(text)).toEqual(kinds);
+  });
+
+  test('that repeat, two lines for one day tick one each', () => {
+    const [home] = homeWith('Cat', { repeat: DAILY });
+    home.add('Cat', { assignee: 'B', repeat: DAILY });
+    home.goTo('2027-01-07 09:00');
+    const lines = ['Wed, Jan 6', 'Today', 'Today'].map((day) => `☑ Cat (K) – ${day}`);
+    expect(home.kinds(lines.join('\n'))).toEqual(['tick', 'tick', 'tick']);
   });
 
   test('that repeat, the lines for two days both go to the first', () => {
@@ -103,6 +113,11 @@ describe('one person’s week', () => {
     expect(linesFor(home, 'B')).toEqual(['☐ Gutters (K) – Wed, Jan 13']);
   });
 
+  test('has the first time of a repeat that is coming up', () => {
+    const [home] = homeWith('Mop', { repeat: weekly([6]) });
+    expect(linesFor(home, 'B')).toEqual(['☐ Mop (K) – Sat, Jan 9']);
+  });
+
   test('has a missed repeat under today where it falls today, and the next turn is the other’s', () => {
     const [home] = homeWith('Mop', { repeat: weekly([3]), takeTurns: true });
     home.goTo('2027-01-13 09:00');
@@ -119,13 +134,23 @@ describe('a date in a line', () => {
     ['Tue, Jul 7', 'en-US', '2027-01-06', '2026-07-07'],
     ['Mon, Jul 6', 'en-US', '2027-01-06', undefined],
     ['Dec 1, 2028', 'en-US', '2027-01-06', '2028-12-01'],
-    ['Mar 45, 2028', 'en-US', '2027-01-06', undefined],
+    ['Mar 1, 2020', 'en-US', '2027-01-06', '2020-03-01'],
+    ['Today 9:00 10', 'en-US', '2027-01-06', undefined],
+    ['Mar 39, 2028', 'en-US', '2027-01-06', undefined],
     ['Mar 1, 12028', 'en-US', '2027-01-06', undefined],
     ['Today 24:00', 'en-US', '2027-01-06', undefined],
     ['Today 0:30 PM', 'en-US', '2027-01-06', undefined],
     ['Today 9:00 or 10', 'en-US', '2027-01-06', undefined],
   ])('%s, on an %s phone on %s, is %s', (label, tag, today, day) => {
     expect(readDueLabel(label, today, tag)?.dueDate).toBe(day);
+  });
+
+  test.each(['en-NZ', 'ko-KP'])('is read back for every month and weekday, in %s', (tag) => {
+    const locale = { ...US, tag };
+    for (let day = '2027-01-08'; day < '2028-03'; day = plusDays(day, 4)) {
+      const label = dayLabel(day, '2027-01-06', locale);
+      expect(readDueLabel(label, '2027-01-06', tag)?.dueDate).toBe(day);
+    }
   });
 
   test('may have the half of the day before its time', () => {

@@ -1,4 +1,5 @@
 import type { Assignee, Chore, Day, Person } from '../model';
+import { compareText } from '../order';
 import { peopleOf } from '../people';
 import { asOf, occurrences } from '../repeats';
 import { sectionOf } from '../sections';
@@ -26,7 +27,7 @@ function isDoneFor(task: Chore, day: Day | null, today: Day): boolean {
 }
 
 export const byDay = (a: Day | null | undefined, b: Day | null | undefined): number =>
-  Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
+  compareText(a ?? '', b ?? '');
 
 /** What each ticked line does to its task. A repeat's lines are tried in day order, one on another. */
 export function ticksOf(matches: readonly Match[], today: Day): Map<Match, Outcome> {

@@ -87,6 +87,7 @@ describe('a person in brackets', () => {
   test.each([
     ['☐ Bins (Kai)', { title: 'Bins', assignee: 'B' }],
     ['☐ Bins (K+S)', { title: 'Bins', assignee: 'both' }],
+    ['☐ ☐ ✅', { title: '✅', done: false }],
     ['☐ Bins ()', { title: 'Bins ()', assignee: 'none' }],
     ['☐ Bins (K) - Tomorrow', { title: 'Bins', dueDate: '2027-01-07' }],
     ['☐ Bins - Tomorrow', { title: 'Bins - Tomorrow', dueDate: null }],
@@ -102,6 +103,7 @@ describe('a person in brackets', () => {
     ['Jo+eggs', null],
     ['salt+oiL', null],
     ['Large', null],
+    ['Jo+2 Kids', null],
   ])('(%s) is shown as the stranger %s', (signs, stranger) => {
     expect(homeWith().read(`☐ Bins (${signs})`).proposals[0].stranger).toBe(stranger);
   });
@@ -132,6 +134,7 @@ describe('our own text', () => {
     ['Chores', 'Shirt (S)'],
     ['Chores', 'Call – Tomorrow'],
     ['Chores', '☑ (K)'],
+    ['Chores', '✅'],
     ['✅ To do', 'milk'],
     ['---', 'milk'],
   ])('of the list %s brings the task %s, and nothing else', (listTitle, title) => {

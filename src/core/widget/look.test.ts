@@ -50,7 +50,7 @@ function busyHome() {
 }
 
 describe('at sizes from the least to the largest, and at every text size', () => {
-  const SIZES = [104, 130, 158, 200, 260, 354].flatMap((height) =>
+  const SIZES = [80, 104, 130, 158, 200, 260, 354].flatMap((height) =>
     [130, 250, 338].flatMap((width) => [1, 2].map((fontScale) => ({ width, height, fontScale }))),
   );
 

@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { at, DAILY, Home, weekly } from '../../../tests/support/home';
+import { at, DAILY, Home, US, weekly } from '../../../tests/support/home';
 import { closedApp, MEDIUM, readView, widgetOf } from '../../../tests/support/widget-lines';
+import { momentOf } from '../calendar';
 import { redrawMinutes } from './redraws';
+import { takeSnapshot } from './take-snapshot';
 import { isDoubleTap, newTap } from './taps';
 import { widgetView } from './view';
 
@@ -33,6 +35,13 @@ test('Undo is for the tick that was made last, wherever its row stands', () => {
   expect(widget.see().undo.label).toBe('Undo: eggs');
 });
 
+test('today is not called done by the tick of an undated task', () => {
+  const home = new Home();
+  home.add('milk');
+  home.tick(home.add('eggs'));
+  expect(widgetOf(home).notes).toEqual([]);
+});
+
 describe('what is next', () => {
   test('is never a one-off that is ticked', () => {
     const home = new Home();
@@ -61,6 +70,16 @@ describe('a list that is too long for its snapshot', () => {
     expect(widget.see().count).toBe(300);
     home.goTo('2027-01-07 09:00');
     expect(widget.see().count).toBe(301);
+  });
+
+  test('still has the right count where it was asked to hold only its top rows', () => {
+    const home = new Home();
+    ['milk', 'eggs', 'rice'].forEach((title) => home.add(title));
+    const top = takeSnapshot(home.household, home.rows(), momentOf(home.now), US, 2);
+    expect(readView(widgetView(top, [], home.now, MEDIUM))).toMatchObject({
+      count: 3,
+      titles: ['milk', 'eggs'],
+    });
   });
 
   test('does not name what is next where a chore left out may come earlier that day', () => {
