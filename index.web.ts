@@ -1,6 +1,7 @@
-import './src/boot/early-start';
+import { startEarly } from './src/boot/early-start';
 import { install } from './src/boot/install';
 
-// A script of its own, which the page has loaded by then: see scripts/build-web.mjs.
-addEventListener('DOMContentLoaded', () => void import('./src/boot/screens'));
+// The screens are a script of their own, which the page has loaded by then: see build-web.mjs.
+const loaded = new Promise((resolve) => addEventListener('DOMContentLoaded', resolve));
+void Promise.all([startEarly(), loaded]).then(() => import('./src/boot/screens'));
 addEventListener('load', install);

@@ -1,4 +1,10 @@
-import { openEarly } from './engine';
+import { connecting } from '../platform/database.web';
+import { openEngine } from './engine';
 
-// SQLite's worker starts up while the router and the screens load. The widget's page needs none.
-if (!location.pathname.startsWith('/widget')) openEarly();
+/** Starts opening the household, and resolves once SQLite's worker can get on by itself. */
+export async function startEarly(): Promise<void> {
+  // The widget's page needs no database.
+  if (location.pathname.startsWith('/widget')) return;
+  // A failure is shown by the screen that asks next.
+  await Promise.race([connecting, openEngine().catch(() => undefined)]);
+}

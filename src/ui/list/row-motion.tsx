@@ -8,6 +8,9 @@ import type { ListItem } from './list-items';
 const GLIDE_MS = 200;
 const GLIDE = LinearTransition.duration(GLIDE_MS).easing(Easing.out(Easing.quad));
 
+/** How far past its edges the list keeps rows drawn. A phone scrolls on without waiting for them. */
+export const DRAW_DISTANCE: number = 250;
+
 const cells = new Set<() => void>();
 let isGliding = false;
 let timer: ReturnType<typeof setTimeout> | undefined;

@@ -1,4 +1,10 @@
-import { View } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  type CSSProperties,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import type * as Twin from './row-motion';
 
 const GLIDE = { duration: 160, easing: 'ease-out' };
@@ -20,6 +26,31 @@ function animateNextMove(): void {
   });
 }
 
-export const RowCell = View;
+export const DRAW_DISTANCE: typeof Twin.DRAW_DISTANCE = 150;
+
+interface RowCellProps {
+  ref: RefObject<HTMLDivElement | null>;
+  style: CSSProperties;
+  onLayout(event: { nativeEvent: { layout: DOMRectReadOnly } }): void;
+  children: ReactNode;
+}
+
+/** Places a row in the list. A View would lay the page out again to answer each `onLayout`. */
+export function RowCell({ ref, style, onLayout, children }: RowCellProps): ReactNode {
+  const onResize = useEffectEvent((layout: DOMRectReadOnly) => {
+    // A list behind another screen has no size, and keeps the rows as they were.
+    if (layout.width > 0) onLayout({ nativeEvent: { layout } });
+  });
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => entry && onResize(entry.contentRect));
+    if (ref.current) observer.observe(ref.current);
+    return () => observer.disconnect();
+  }, [ref]);
+  return (
+    <div ref={ref} style={{ ...style, display: 'flex' }}>
+      {children}
+    </div>
+  );
+}
 
 export const useRowMotion: typeof Twin.useRowMotion = () => animateNextMove;

@@ -7,7 +7,7 @@ import { GUTTER, RADIUS, themed } from '../theme/theme';
 import { AwayOffer } from './away-offer';
 import { DividerRow } from './divider-row';
 import { isTask, listItems, type ListItem } from './list-items';
-import { RowCell } from './row-motion';
+import { DRAW_DISTANCE, RowCell } from './row-motion';
 import { SwipeArea } from './swipe-to-delete';
 import { TaskRow } from './task-row';
 import { useReveal, type Spotlight } from './use-reveal';
@@ -84,7 +84,7 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
         getItemType={typeOf}
         renderItem={renderItem}
         CellRendererComponent={RowCell}
-        drawDistance={250}
+        drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_DRAW}
         maintainVisibleContentPosition={STAYS_PUT}
         ListHeaderComponent={HEADER}
