@@ -7,7 +7,7 @@ import { TABLES, type LoadedRow, type StoredRow, type Table, type UnsavedRow } f
 
 /** TinyBase's persister, made to throw. On its own it resolves whether or not it worked. */
 export interface GuardedPersister {
-  /** Reads these tables, and of the events those from `since` on. The store is left empty. */
+  /** Reads these tables, and of the events those from `since` on. */
   load(tables: readonly Table[], since: Instant): Promise<LoadedRow[]>;
   /** Writes these rows, and no others, in one transaction. */
   save(rows: readonly UnsavedRow[]): Promise<void>;
@@ -19,9 +19,8 @@ type Config = Extract<Parameters<typeof createExpoSqlitePersister>[2], { mode: '
 type TableChanges = Record<string, Record<string, StoredRow | undefined>>;
 
 export function createPersister(db: Connection): GuardedPersister {
-  const store = createStore();
   const errors: unknown[] = [];
-  const persisterFor = (tables: Config['tables']): Persister =>
+  const persisterFor = (tables: Config['tables'], store = createStore()): Persister =>
     createExpoSqlitePersister(
       store,
       createGate(db) as unknown as Database,
@@ -47,13 +46,13 @@ export function createPersister(db: Connection): GuardedPersister {
         tableId,
         tableId === 'events' ? { tableId, condition: recent } : tableId,
       ]);
-      const loader = persisterFor({ load: Object.fromEntries(sources) });
+      // A store of its own, since letting go of one is quicker than emptying it.
+      const store = createStore();
+      const loader = persisterFor({ load: Object.fromEntries(sources) }, store);
       await orThrow(loader.load().finally(loader.destroy));
-      const rows = tables.flatMap((table) =>
+      return tables.flatMap((table) =>
         store.getRowIds(table).map((id) => ({ table, id, json: store.getCell(table, id, 'json') })),
       );
-      store.delTables();
-      return rows;
     },
     save(rows) {
       const tables: TableChanges = {};

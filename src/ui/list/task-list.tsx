@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
 import { useSurroundings } from '../shell/household';
@@ -61,6 +61,8 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
   );
 
   const list = useRef<FlashListRef<ListItem>>(null);
+  // Another list takes over the rows that are drawn, which is quicker than making its own.
+  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [settings.activeListId]);
   const reveal = useReveal(list, items, spotlight);
   const [menu, showMenu] = usePopupMenu();
   const actions = useRowActions(list, showMenu);
@@ -77,7 +79,6 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
   return (
     <SwipeArea style={styles.list}>
       <FlashList
-        key={settings.activeListId}
         ref={list}
         data={items}
         keyExtractor={keyOf}
