@@ -56,6 +56,46 @@ const noIteratorHelpers = {
   }),
 };
 
+const SAYS_SOMETHING =
+  /^(aria-(label|valuetext)|accessibility(Label|Hint)|alt|placeholder|label|heading|title|text|note|caption|problem)$/;
+
+/** Whether a value ends up as an element's child, in a prop that is read out, or in a notice. */
+function isShown(node, text) {
+  const { parent } = node;
+  // A `name` is a button's spoken name, but also an icon's or a route's.
+  const isSaid = (key) => SAYS_SOMETHING.test(key) || (key === 'name' && /^\p{Lu}| /u.test(text));
+  switch (parent.type) {
+    case 'JSXElement':
+    case 'JSXFragment':
+      return true;
+    case 'JSXAttribute':
+      return isSaid(parent.name.name);
+    case 'Property':
+      return parent.value === node && isSaid(parent.key.name ?? parent.key.value);
+    case 'CallExpression':
+      return parent.callee.name === 'notify';
+    case 'BinaryExpression':
+      return parent.operator === '+' && isShown(parent, text);
+    case 'ConditionalExpression':
+    case 'JSXExpressionContainer':
+    case 'LogicalExpression':
+    case 'TemplateLiteral':
+      return isShown(parent, text);
+    default:
+      return false;
+  }
+}
+
+const noLiteralText = {
+  create: (context) => ({
+    'JSXText, Literal, TemplateElement'(node) {
+      const text = node.value?.cooked ?? node.value;
+      if (typeof text !== 'string' || !/\p{L}/u.test(text) || !isShown(node, text)) return;
+      context.report({ node, message: 'Words belong in the catalogues: see docs/languages.md.' });
+    },
+  }),
+};
+
 export default defineConfig(
   { ignores: ['dist', 'ios', 'android', '.expo', '.stryker', 'test-results', '**/*.generated.js'] },
   js.configs.recommended,
@@ -114,6 +154,17 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['src/{app,boot,platform,ui,widget}/**/*.{ts,tsx}', 'src/core/widget/*.ts'],
+    ignores: ['**/*.test.ts'],
+    plugins: { words: { rules: { 'no-literal-text': noLiteralText } } },
+    rules: { 'words/no-literal-text': 'error' },
+  },
+  {
+    // A catalogue is looked up and not read through, and its type is that of the English one.
+    files: ['src/core/words/*/*.ts'],
+    rules: { 'max-lines': 'off', '@typescript-eslint/explicit-function-return-type': 'off' },
   },
   {
     files: ['src/core/**/*.ts'],

@@ -1,24 +1,27 @@
 import type { ExpoConfig } from 'expo/config';
 import type { ConfigPlugin } from 'expo/config-plugins';
 import { version } from '../package.json';
-import { BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
+import { APP_NAME, BUNDLE_ID, URL_SCHEME, WIDGET_NAME } from '../src/core/identity';
 import { PALETTES } from '../src/core/palette';
-import { en as strings } from '../src/core/words/en/app';
+import { wordsFor } from '../src/core/words/catalogue';
+import { LANGUAGES } from '../src/core/words/languages';
 import { adIds } from './ad-ids';
 import { AD_NETWORKS } from './ad-networks';
 import { withAndroidFiles } from './edits';
 import { withExtensionFiles } from './with-extension-files';
 import { withHostAtLaunch } from './with-host-at-launch';
+import { LOCALES, withLanguages } from './with-languages';
 import { withPrivacy } from './with-privacy';
 import { withWidgetClock } from './with-widget-clock';
 
 const { light, dark } = PALETTES;
-const { description } = strings.widget;
+const strings = wordsFor({ tag: 'en' });
+const { description } = strings.aboutWidget;
 const ads = adIds(process.env);
 
 const ANDROID_WIDGET = {
   name: WIDGET_NAME,
-  label: strings.appName,
+  label: APP_NAME,
   description,
   minWidth: '110dp',
   minHeight: '110dp',
@@ -31,7 +34,7 @@ const ANDROID_WIDGET = {
 
 const IOS_WIDGET = {
   name: WIDGET_NAME,
-  displayName: strings.appName,
+  displayName: APP_NAME,
   description,
   supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
   contentMarginsDisabled: true,
@@ -51,6 +54,8 @@ const OURS: ConfigPlugin[] = [
   withPrivacy,
   withWidgetClock,
   withHostAtLaunch,
+  // Before the extension's other files, and so run after them: it needs their build phase.
+  withLanguages,
   (config) =>
     withExtensionFiles(config, {
       privacyManifest: PRIVACY_MANIFEST,
@@ -63,12 +68,13 @@ const OURS: ConfigPlugin[] = [
 ];
 
 const base: ExpoConfig = {
-  name: strings.appName,
+  name: APP_NAME,
   slug: 'chores-for-two',
   version,
   scheme: URL_SCHEME,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: LOCALES,
   ios: {
     bundleIdentifier: BUNDLE_ID,
     // A widget's buttons need iOS 17.
@@ -100,7 +106,7 @@ const base: ExpoConfig = {
   extra: { bannerId: ads.banner },
   plugins: [
     ['expo-router', { sitemap: false }],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
       {

@@ -4,7 +4,7 @@ import plist from '@expo/plist';
 import type { ExpoConfig } from 'expo/config';
 import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
-const TARGET = 'ExpoWidgetsTarget';
+export const TARGET = 'ExpoWidgetsTarget';
 const MANIFEST = 'PrivacyInfo.xcprivacy';
 
 interface ExtensionFiles {

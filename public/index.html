@@ -28,6 +28,9 @@
       #root {
         display: flex;
       }
+      :lang(ja) body {
+        word-break: auto-phrase;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#0a6e6c, #63d2ca);
         outline-offset: -2px;

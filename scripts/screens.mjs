@@ -10,6 +10,8 @@ const SETTINGS = {
   '390-light': { width: 390, height: 844, colorScheme: 'light' },
   '390-dark': { width: 390, height: 844, colorScheme: 'dark' },
   '320-long': { width: 320, height: 568, colorScheme: 'light', long: true },
+  '320-de': { width: 320, height: 568, colorScheme: 'light', locale: 'de-DE' },
+  '320-ja': { width: 320, height: 568, colorScheme: 'dark', locale: 'ja-JP' },
   '320-text200': { width: 320, height: 640, colorScheme: 'dark', long: true, fontSize: 32 },
   'tablet-light': { width: 820, height: 1180, colorScheme: 'light', long: true },
   'wide-dark': { width: 1280, height: 800, colorScheme: 'dark' },
@@ -19,7 +21,9 @@ const server = await serveDist();
 const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SETTINGS);
 await Promise.all(
   wanted.map(async (name) => {
-    const { width, height, colorScheme, long, fontSize = 16 } = SETTINGS[name];
+    // A language tag stands for the narrowest phone in that language.
+    const setting = SETTINGS[name] ?? { ...SETTINGS['320-de'], locale: name };
+    const { width, height, colorScheme, long, fontSize = 16, locale = 'en-GB' } = setting;
     const options = launchOptions();
     options.args.push(`--blink-settings=defaultFontSize=${fontSize}`);
     const browser = await chromium.launch(options);
@@ -27,12 +31,12 @@ await Promise.all(
       baseURL: server.url,
       viewport: { width, height },
       colorScheme,
-      locale: 'en-GB',
+      locale,
     });
     let count = 10;
     const shoot = (state) =>
       page.screenshot({ path: `test-results/screens/${name}/${count++}-${state}.png` });
-    await tour(appOn(page), shoot, { long });
+    await tour(appOn(page, locale), shoot, { long });
     for (const [family, size] of Object.entries(WIDGET_SIZES)) {
       await photographWidget(
         page,

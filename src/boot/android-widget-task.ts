@@ -21,7 +21,7 @@ type Click = TapTarget & { tappedAt: number };
 const lastTouches = new Map<number, Touch>();
 
 function message(key: 'cannotRead' | 'notSaved'): Content {
-  return (size) => messageView(wordsFor(readLocale()).widget[key], size);
+  return (size) => messageView(wordsFor(readLocale()).aboutWidget[key], size, readLocale());
 }
 
 /** The tap that a click stands for, unless it is the second half of a double tap. */

@@ -1,6 +1,8 @@
 import { dateOf, plusDays } from './calendar';
+import { memoized } from './memoized';
 import type { Day, Locale, Time } from './model';
 import { glanceWordsFor } from './words/glance';
+import { grammarFor } from './words/grammar';
 
 const DATE_STYLES = {
   date: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -26,16 +28,26 @@ export function formatDay(day: Day, style: DateStyle, tag: string): string {
   return formatter.format(new Date(`${day}T12:00:00Z`));
 }
 
+const digitsIn = memoized((tag: string) => [0, 1, 2, 3, 4, 5, 6, 7, 8, 9].map(grammarFor(tag).n));
+
 export function formatTime(time: Time, locale: Locale): string {
-  if (locale.hour24) return time;
-  const { am, pm } = glanceWordsFor(locale).dates;
+  const digits = digitsIn(locale.tag);
+  const written = (clock: string): string =>
+    clock.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit);
+  if (locale.hour24) return written(time);
+  const { am, pm, twelveHour } = glanceWordsFor(locale).dates;
   const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? am : pm}`;
+  return written(twelveHour(`${hour % 12 || 12}${time.slice(2)}`, hour < 12 ? am : pm));
 }
 
-export function dayLabel(day: Day, today: Day, locale: Locale): string {
-  if (day === today) return glanceWordsFor(locale).dates.today;
-  if (day > today && day === plusDays(today, 1)) return glanceWordsFor(locale).dates.tomorrow;
+/** "Tomorrow" by itself, and "tomorrow" inside a sentence. */
+type Place = 'alone' | 'inSentence';
+
+export function dayLabel(day: Day, today: Day, locale: Locale, place: Place = 'alone'): string {
+  const { dates } = glanceWordsFor(locale);
+  const words = place === 'alone' ? dates : dates.inSentence;
+  if (day === today) return words.today;
+  if (day > today && day === plusDays(today, 1)) return words.tomorrow;
   return formatDay(
     day,
     day.slice(0, 4) === today.slice(0, 4) ? 'date' : 'dateWithYear',
@@ -43,8 +55,14 @@ export function dayLabel(day: Day, today: Day, locale: Locale): string {
   );
 }
 
-export function dueLabel(day: Day, time: Time | null, today: Day, locale: Locale): string {
-  const label = dayLabel(day, today, locale);
+export function dueLabel(
+  day: Day,
+  time: Time | null,
+  today: Day,
+  locale: Locale,
+  place?: Place,
+): string {
+  const label = dayLabel(day, today, locale, place);
   return time ? `${label} ${formatTime(time, locale)}` : label;
 }
 

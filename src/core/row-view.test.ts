@@ -49,7 +49,7 @@ test('a ticked repeat says who did it today, and then whose it will be', () => {
     done: true,
     asks: true,
     badges: [{ initial: 'K' }],
-    label: 'Bins, Next: Tomorrow, Kai, Every 2 weeks · turns',
+    label: 'Bins, Next: tomorrow, Kai, Every 2 weeks · turns',
   });
 });
 
@@ -60,7 +60,7 @@ test('a one-off says its date, ticked or not, and a repeat for nobody names nobo
   );
   expect(viewOf(home, ids[0]).label).toBe('a, Tue, Jan 5, overdue');
   ids.forEach(home.tick);
-  expect(ids.map((id) => viewOf(home, id).due)).toEqual(['Tue, Jan 5', 'Next: Tomorrow', null]);
+  expect(ids.map((id) => viewOf(home, id).due)).toEqual(['Tue, Jan 5', 'Next: tomorrow', null]);
 });
 
 test.each([

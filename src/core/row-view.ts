@@ -31,8 +31,8 @@ export function isOverdue({ tick, dueDate, dueTime }: Chore, now: WallClock): bo
 function dueWords(chore: Chore, names: Names, now: WallClock, locale: Locale): string | null {
   const { dueDate, dueTime, assignee, tick, repeat } = chore;
   if (!dueDate) return null;
-  const when = dueLabel(dueDate, dueTime, now.day, locale);
-  if (!tick || !repeat) return when;
+  if (!tick || !repeat) return dueLabel(dueDate, dueTime, now.day, locale);
+  const when = dueLabel(dueDate, dueTime, now.day, locale, 'inSentence');
   const { next, nextFor } = glanceWordsFor(locale).row;
   const whose = whoseOf(assignee, names, locale);
   return whose ? nextFor(when, whose) : next(when);

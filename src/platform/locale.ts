@@ -1,14 +1,16 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import type { Locale } from '../core/model';
+import { chosenTag } from '../core/words/languages';
 
-const zoneAndLanguage = (): string =>
-  `${getCalendars()[0].timeZone} ${getLocales()[0].languageTag}`;
+const readTag = (): string => chosenTag(getLocales().map(({ languageTag }) => languageTag));
+
+const zoneAndLanguage = (): string => `${getCalendars()[0].timeZone} ${readTag()}`;
 const atStart = zoneAndLanguage();
 
 export function readLocale(): Locale {
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
   return {
-    tag: getLocales()[0].languageTag,
+    tag: readTag(),
     hour24: uses24hourClock ?? true,
     // The library counts from 1, for Sunday.
     firstWeekday: (firstWeekday ?? 2) - 1,

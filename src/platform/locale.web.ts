@@ -1,4 +1,5 @@
 import type { Locale } from '../core/model';
+import { chosenTag } from '../core/words/languages';
 
 interface WeekAware {
   getWeekInfo?(): { firstDay: number };
@@ -10,7 +11,7 @@ let known: Locale | undefined;
 export function readLocale(): Locale {
   if (known) return known;
   // Some systems report a tag with a suffix, such as en-US@posix, which Intl refuses.
-  const [tag = 'en'] = navigator.language.split('@');
+  const tag = chosenTag(navigator.languages.map((language) => language.replace(/@.*/, '')));
   const { hour12 } = new Intl.DateTimeFormat(tag, { hour: 'numeric' }).resolvedOptions();
   // Firefox does not know the first day of the week.
   const firstDay = (new Intl.Locale(tag) as WeekAware).getWeekInfo?.().firstDay ?? 1;

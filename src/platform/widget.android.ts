@@ -11,6 +11,7 @@ import type { Tap } from '../core/widget/taps';
 import { widgetView, type WidgetView } from '../core/widget/view';
 import { androidWidget } from '../widget/android/android-widget';
 import { keepSnapshot, keptSnapshot } from './kept-snapshot';
+import { readLocale } from './locale';
 import type { WidgetHost } from './widget-host';
 
 /** Launchers can report a little more room than they give. */
@@ -28,7 +29,7 @@ export type Content = (size: WidgetSize) => WidgetView;
 export const listOf =
   (snapshot: Snapshot | null): Content =>
   (size) =>
-    widgetView(snapshot, waitingTaps, Date.now(), size);
+    widgetView(snapshot, waitingTaps, Date.now(), size, snapshot?.locale ?? readLocale());
 
 /** Every drawing is of this, so one that had to wait cannot bring back an older state. */
 let latest: Content | undefined;

@@ -5,6 +5,7 @@ import { redrawMinutes } from '../core/widget/redraws';
 import layout from '../widget/ios/layout.generated';
 import type { WidgetProps } from '../widget/ios/props';
 import type { WidgetHost } from './widget-host';
+import { readLocale } from './locale';
 
 // The library types the layout as a function, but only ever passes on its source text.
 const native: Widget<WidgetProps> = createWidget(WIDGET_NAME, layout as never);
@@ -14,6 +15,7 @@ export const widget: WidgetHost = {
   async publish(snapshot) {
     native.updateSnapshot({
       snapshot: snapshot ? compactJson(snapshot) : '',
+      tag: readLocale().tag,
       redrawMinutes: redrawMinutes(snapshot),
     });
   },

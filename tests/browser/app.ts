@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { wordsFor } from '../../src/core/words/catalogue';
 import { journalText } from '../../src/engine/storage/journal';
 import { encode, writesOf } from '../../src/engine/storage/rows';
 
@@ -6,11 +7,12 @@ const JOURNAL = 'chores.db.unsaved';
 const ROWS_A_LOAD = 8000;
 
 /** What a person does on the app's screens, by the names that they see. */
-export function appOn(page) {
+export function appOn(page, tag = 'en-GB') {
+  const words = wordsFor({ tag });
   const button = (name) => page.getByRole('button', { name, exact: true });
   const rows = page.getByTestId('task-row');
   const row = (title) => rows.filter({ has: page.getByText(title, { exact: true }) });
-  const entry = page.getByRole('textbox', { name: 'Add a task' });
+  const entry = page.getByRole('textbox', { name: words.list.entry });
   const choose = (name, group) =>
     (group ? page.getByRole('radiogroup', { name: group }) : page)
       .getByRole('radio', { name, exact: true })
@@ -18,6 +20,8 @@ export function appOn(page) {
 
   const app = {
     page,
+    tag,
+    words,
     button,
     rows,
     row,
@@ -26,8 +30,8 @@ export function appOn(page) {
     box: (title) => row(title).getByRole('checkbox'),
     toggle: (name) => page.getByRole('switch', { name }),
     open: (title) => row(title).getByText(title, { exact: true }).click(),
-    save: () => button('Save').click(),
-    back: () => button('Back').click(),
+    save: () => button(words.actions.save).click(),
+    back: () => button(words.actions.back).click(),
     saved: () =>
       page.waitForFunction(
         () => !Object.keys(localStorage).some((key) => key.endsWith('.unsaved')),
@@ -35,9 +39,9 @@ export function appOn(page) {
 
     async onboard(you = 'Sam', partner = 'Kai') {
       await page.goto('/');
-      await page.getByRole('textbox', { name: 'You' }).fill(you);
-      await page.getByRole('textbox', { name: 'Partner' }).fill(partner);
-      await button('Continue').click();
+      await page.getByRole('textbox', { name: words.people.you }).fill(you);
+      await page.getByRole('textbox', { name: words.people.partner }).fill(partner);
+      await button(words.onboarding.continue).click();
       await entry.waitFor();
     },
 
@@ -49,7 +53,7 @@ export function appOn(page) {
     },
 
     async menu(item) {
-      await button('More options').click();
+      await button(words.list.menu).click();
       await page.getByRole('menuitem', { name: item }).click();
     },
 

@@ -43,7 +43,7 @@ for (const [locale, shown] of [
     context,
   }) => {
     await context.addInitScript(
-      (tag) => Object.defineProperty(navigator, 'language', { value: tag }),
+      (tag) => Object.defineProperty(navigator, 'languages', { value: [tag] }),
       locale,
     );
     await page.clock.setSystemTime(new Date('2027-01-06T14:10'));
@@ -206,7 +206,7 @@ test('the common case fits one screen, and a disabled Reminder takes one line', 
   await app.add('Dishes');
   await app.edit('Dishes', 'Sam', 'Daily', 'Take turns');
   await app.open('Dishes');
-  await expect(page.getByText('Next: Today (Sam), then Tomorrow (Kai).')).toBeInViewport({
+  await expect(page.getByText('Next: today (Sam), then tomorrow (Kai).')).toBeInViewport({
     ratio: 1,
   });
   expect((await page.getByRole('button', { name: 'Reminder' }).boundingBox()).height).toBe(44);

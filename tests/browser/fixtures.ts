@@ -9,11 +9,11 @@ export const test = base.extend({
   time: ['2027-01-06 09:00', { option: true }],
 
   /** The app, not yet opened. An error that reaches the page fails the test. */
-  fresh: async ({ page, context, time }, use) => {
+  fresh: async ({ page, context, time, locale }, use) => {
     const errors = [];
     context.on('weberror', (error) => errors.push(error.error().message));
     await context.clock.install({ time: at(time) });
-    await use(appOn(page));
+    await use(appOn(page, locale));
     expect(errors).toEqual([]);
   },
 

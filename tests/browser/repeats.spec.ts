@@ -53,7 +53,7 @@ test('the editor says each schedule in words, with its next two dates', async ({
   await page.getByRole('textbox', { name: 'Days between repeats' }).fill('400');
   await says('Enter a whole number from 1 to 365.');
   await page.getByRole('textbox', { name: 'Days between repeats' }).fill('١٠');
-  await says('Every 10 days, counted from the last tick. Next: Today, then Sat 16 Jan.');
+  await says('Every 10 days, counted from the last tick. Next: today, then Sat 16 Jan.');
   await app.choose('Weekly');
   await page.getByRole('checkbox', { name: 'Monday' }).click();
   await app.button('Increase weeks between repeats').click();
@@ -86,7 +86,7 @@ test('the list falls into three sections, and Coming up stays folded', async ({
   await app.expectRows(['Call', '✓Mop', 'Bins', '✓Dishes']);
   await expect(page.getByText('1 open · 1 done')).toBeVisible();
   await expect(app.row('Bins')).toContainText('Every 2 weeks · turns');
-  await expect(app.row('Mop')).toContainText('Next: Tomorrow, Kai');
+  await expect(app.row('Mop')).toContainText('Next: tomorrow, Kai');
 
   await page.getByRole('button', { name: 'Coming up' }).click();
   await app.box('Call').click();
@@ -163,7 +163,7 @@ test('Tomorrow in the editor moves this time, and one switch the later ones', as
 }) => {
   await loadMonday(app, (home) => home.add('Rent', { repeat: monthly(6) }));
   await app.edit('Rent', 'Tomorrow', () =>
-    expect(page.getByText('Next: Tomorrow, then Sat 6 Feb.')).toBeVisible(),
+    expect(page.getByText('Next: tomorrow, then Sat 6 Feb.')).toBeVisible(),
   );
   await expect(app.box('Rent')).toHaveAccessibleName('Rent, Tomorrow, Monthly');
   await app.edit('Rent', () => app.toggle('Move later ones too').click());
@@ -185,7 +185,7 @@ test('a badge covers this time, hands over from now on, and moves credit once do
   await choose('Kai from now on');
   await choose('Sam this time');
   await app.box('Litter').click();
-  await expect(app.box('Litter')).toHaveAccessibleName('Litter, Sam, Next: Tomorrow, Kai, Daily');
+  await expect(app.box('Litter')).toHaveAccessibleName('Litter, Sam, Next: tomorrow, Kai, Daily');
   await expectRecap(app, [/Sam1$/, /Kai0$/]);
   await choose('Kai did it');
   await expectRecap(app, [/Sam0$/, /Kai1$/]);

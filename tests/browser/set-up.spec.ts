@@ -93,12 +93,12 @@ test('ten suggested chores take at most 15 taps, and start on different days', a
   page,
 }) => {
   const titles = [
-    'Wash up',
+    'Do the dishes',
     'Tidy up',
     'Laundry',
     'Vacuum',
     'Dust',
-    'Food shop',
+    'Buy groceries',
     'Plan meals',
     'Mop the floors',
     'Clean the fridge',

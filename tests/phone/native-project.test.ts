@@ -14,6 +14,8 @@ import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import Parser from 'web-tree-sitter';
 import { expo } from '../../scripts/expo.mjs';
+import { wordsFor } from '../../src/core/words/catalogue';
+import { LANGUAGES } from '../../src/core/words/languages';
 import { appBundle } from '../support/phone/build';
 
 const project = mkdtempSync(path.join(tmpdir(), 'chores-prebuild-'));
@@ -21,6 +23,16 @@ const read = (file) => readFileSync(path.join(project, file), 'utf8');
 const readPlist = (file) => (plist.default ?? plist).parse(read(file));
 const named = (elements) => elements.map(({ $ }) => $['android:name']);
 let manifest;
+
+/** The files that an Xcode target ships. */
+function resourcesOf(target) {
+  const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+  const [uuid] = IOSConfig.Target.findNativeTargetByName(xcode, target);
+  return xcode.pbxResourcesBuildPhaseObj(uuid).files.map(({ value }) => {
+    const { fileRef } = xcode.pbxBuildFileSection()[value];
+    return { fileRef, file: xcode.pbxFileReferenceSection()[fileRef]?.path ?? '' };
+  });
+}
 
 beforeAll(async () => {
   for (const entry of ['app.config.js', 'package.json', 'plugins', 'src', 'assets']) {
@@ -164,15 +176,9 @@ describe('the iOS project', () => {
       expect(readPlist(`ios/${name}/Info.plist`).CFBundleVersion).toBe('42');
       expect(read(`ios/${name}/PrivacyInfo.xcprivacy`)).toContain('1C8F.1');
 
-      const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
-      const [uuid] = IOSConfig.Target.findNativeTargetByName(xcode, name);
-      const shipped = xcode.pbxResourcesBuildPhaseObj(uuid).files.map(({ value }) => {
-        const { fileRef } = xcode.pbxBuildFileSection()[value];
-        return { fileRef, file: xcode.pbxFileReferenceSection()[fileRef]?.path ?? '' };
-      });
-      const manifests = shipped.filter(({ file }) => file.includes('.xcprivacy'));
+      const manifests = resourcesOf(name).filter(({ file }) => file.includes('.xcprivacy'));
       expect(manifests).toHaveLength(1);
-      const group = xcode.pbxGroupByName(name);
+      const group = IOSConfig.XcodeUtils.getPbxproj(project).pbxGroupByName(name);
       expect(group.children.map(({ value }) => value)).toContain(manifests[0].fileRef);
       expect(path.join(group.path ?? '', manifests[0].file.replaceAll('"', ''))).toBe(
         `${name}/PrivacyInfo.xcprivacy`,
@@ -187,6 +193,44 @@ describe('the iOS project', () => {
     expect(read('node_modules/expo-widgets/ios/Widgets/EntryView.swift')).toMatch(
       /"ExpoWidgetsPlaceholder"[^}]+\.containerBackground/,
     );
+  });
+});
+
+describe.each(LANGUAGES)('in %s', (tag) => {
+  const { aboutWidget, prompts, widget } = wordsFor({ tag });
+
+  test('Android offers the language for this app, and describes the widget in it', () => {
+    const resource = (file) => read(`android/app/src/main/res/${file}.xml`);
+    expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config');
+    expect(resource('xml/locales_config')).toContain(`android:name="${tag}"`);
+    const [, name] = /description="@string\/(\w+)"/.exec(
+      resource('xml/widgetprovider_choreswidget'),
+    );
+    expect(resource('values/strings')).toContain(`<string name="${name}">`);
+    expect(resource(`values-b+${tag}/strings`)).toContain(
+      `<string name="${name}">"${aboutWidget.description}"</string>`,
+    );
+  });
+
+  test('iOS offers it, gives its reasons in it, and describes the widget in it', () => {
+    const strings = (folder, file) => read(`ios/${folder}/${tag}.lproj/${file}.strings`);
+    expect(readPlist('ios/ChoresforTwo/Info.plist').CFBundleLocalizations).toContain(tag);
+    expect(strings('ChoresforTwo/Supporting', 'InfoPlist').split('\n')).toEqual([
+      `NSUserTrackingUsageDescription = "${prompts.tracking}";`,
+      `NSPhotoLibraryAddUsageDescription = "${prompts.savePicture}";`,
+    ]);
+    const [, key] = /\.description\((.+)\)/.exec(read('ios/ExpoWidgetsTarget/ChoresWidget.swift'));
+    expect(strings('ExpoWidgetsTarget', 'Localizable')).toBe(
+      `${key} = "${aboutWidget.description}";\n`,
+    );
+    expect(strings('ExpoWidgetsTarget', 'InfoPlist')).toBe(
+      `"ExpoWidgetsPlaceholder" = "${widget.openApp}";\n`,
+    );
+
+    const shipped = (target) =>
+      resourcesOf(target).flatMap(({ file }) => file.match(`${tag}\\.lproj/(\\w+)`)?.[1] ?? []);
+    expect(shipped('ChoresforTwo')).toEqual(['InfoPlist']);
+    expect(shipped('ExpoWidgetsTarget')).toEqual(['Localizable', 'InfoPlist']);
   });
 });
 

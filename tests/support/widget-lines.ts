@@ -20,7 +20,9 @@ export function readView({ lines }) {
     lines,
     controls,
     rows,
-    count: /^\d+$/.test(textsOf(heading)[1]) ? Number(textsOf(heading)[1]) : null,
+    count: /^[\d,]+$/.test(textsOf(heading)[1])
+      ? Number(textsOf(heading)[1].replace(',', ''))
+      : null,
     titles: rows.map(({ title, done }) => (done ? '✓' : '') + title),
     /** Each row's small words and badges, by its title. */
     details: Object.fromEntries(

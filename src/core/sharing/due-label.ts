@@ -3,7 +3,7 @@ import { dateOf, plusDays } from '../calendar';
 import { formatDay } from '../date-labels';
 import type { Day, Time } from '../model';
 import { fold, plainDigits } from '../text';
-import { ALL_WORDS } from '../words/catalogue';
+import { allDateWords } from '../words/glance';
 
 /** Besides the phone's own, the regions whose dates are read. */
 export const REGIONS =
@@ -85,7 +85,7 @@ function daysWritten(label: string, tags: readonly string[], today: Day): Day[] 
 }
 
 function readDay(label: string, today: Day, tag: string): Day | null {
-  for (const { dates } of ALL_WORDS) {
+  for (const dates of allDateWords()) {
     if (label === plain(dates.today)) return today;
     if (label === plain(dates.tomorrow)) return plusDays(today, 1);
   }
@@ -99,7 +99,7 @@ function readDay(label: string, today: Day, tag: string): Day | null {
 function hourOf(hour: number, period: string): number | null {
   if (period === '') return hour < 24 ? hour : null;
   const said = (half: 'am' | 'pm'): boolean =>
-    ALL_WORDS.some(({ dates }) => plain(dates[half]) === period);
+    allDateWords().some((dates) => plain(dates[half]) === period);
   if (hour < 1 || hour > 12) return null;
   return said('am') ? hour % 12 : said('pm') ? (hour % 12) + 12 : null;
 }
@@ -114,10 +114,10 @@ export function readDueLabel(text: string, today: Day, tag: string): Due | null 
     return dueDate === null ? null : { dueDate, dueTime: null };
   }
 
-  // Japanese puts the half of the day before the time.
-  const periods = ALL_WORDS.flatMap(({ dates }) => [dates.am, dates.pm].map(plain));
+  // Japanese puts the half of the day before the time, and counts its hours from 0.
+  const periods = allDateWords().flatMap((dates) => [dates.am, dates.pm].map(plain));
   const before = periods.find((period) => head.endsWith(` ${period}`)) ?? '';
-  const hour = hourOf(Number(hours), before + tail);
+  const hour = hourOf(before ? Number(hours) || 12 : Number(hours), before + tail);
   const day = readDay(head.slice(0, head.length - before.length).trim(), today, tag);
   if (hour === null || day === null) return null;
   return { dueDate: day, dueTime: `${String(hour).padStart(2, '0')}:${minutes}` };

@@ -1,6 +1,6 @@
 import type { ChoreList, Names } from '../model';
 import { fold } from '../text';
-import { ALL_WORDS } from '../words/catalogue';
+import { REPLY_WORDS } from '../words/replies';
 import { DASH } from './line-details';
 import type { Line } from './lines';
 
@@ -19,7 +19,7 @@ export function frameOf(
   lists: readonly ChoreList[],
   activeId: string,
 ): Frame {
-  const howTos = ALL_WORDS.map(({ share }) => fold(share.howToAnswer));
+  const howTos = Object.values(REPLY_WORDS).map(({ howToAnswer }) => fold(howToAnswer));
   // The active list comes last, so that it wins where two have one title.
   const headings = new Map(
     [...lists, ...lists.filter(({ id }) => id === activeId)].flatMap((list) =>

@@ -1,29 +1,57 @@
-import { expect, test, vi } from 'vitest';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
 import { Messenger } from '../../../tests/support/pasting';
+import { plusDays } from '../calendar';
+import { languageOf } from '../words/languages';
+import { REPLY_WORDS } from '../words/replies';
 
-// A language of the test's own, which puts the half of the day first, as Japanese does.
-vi.mock('../words/catalogue', async (real) => {
-  const catalogue = await real();
-  const [en] = catalogue.ALL_WORDS;
-  const other = {
-    ...en,
-    dates: { ...en.dates, today: '本日', tomorrow: 'あした', am: 'あさ', pm: 'ひる' },
-    paste: { ...en.paste, doneWord: 'すみ' },
-    share: { ...en.share, howToAnswer: 'しるしをつけてね。' },
-  };
-  return { ...catalogue, ALL_WORDS: [...catalogue.ALL_WORDS, other] };
+const TAGS = ['en-US', 'en-GB', 'de-DE', 'es-ES', 'es-MX', 'fr-FR', 'pt-PT', 'pt-BR', 'ja-JP'];
+
+test('a week sent in one language, and answered in a second, ticks just that in a third', () => {
+  const phone = fc.record({ tag: fc.constantFrom(...TAGS), hour24: fc.boolean() });
+  const task = fc.record({
+    days: fc.option(fc.integer({ min: -20, max: 7 })),
+    time: fc.constantFrom(null, '00:05', '12:00', '15:30'),
+    /** How the answer marks it as done, if it does. */
+    mark: fc.constantFrom(null, 'box', 'tick', 'word'),
+    word: fc.nat(),
+  });
+  const tasks = fc.array(task, { minLength: 1, maxLength: 4 });
+  const property = fc.property(phone, phone, phone, tasks, (sender, answerer, reader, given) => {
+    const home = new Messenger().in(sender);
+    given.forEach(({ days, time }, index) => {
+      const dueDate = days === null ? null : plusDays(home.today, days);
+      home.add(`Task${index}`, { assignee: 'B', dueDate, dueTime: dueDate && time });
+    });
+    const { done } = REPLY_WORDS[languageOf(answerer.tag)];
+    const answer = home.send('B').replace(/☐ (Task(\d).*)/g, (line, rest, index) => {
+      const { mark, word } = given[index];
+      const marked = {
+        box: `☑ ${rest}`,
+        tick: `${line} ✅`,
+        word: `${line} ${done[word % done.length]}`,
+      };
+      return marked[mark] ?? line;
+    });
+
+    expect(home.in(reader).kinds(answer).at(-1)).toBe('howTo');
+    home.paste(answer);
+    expect(home.marked()).toEqual(given.map(({ mark }, index) => `${mark ? '✓' : ''}Task${index}`));
+  });
+  fc.assert(property, { seed: 16, numRuns: 500 });
 });
 
-test("a message is read in the words of every catalogue, and not only the phone's", () => {
+test.each([
+  ['ごみ出し済み', true],
+  ['ごみ出し\u3000完了！', true],
+  ['完了：ごみ出し', true],
+  ['ごみ出し, fait !', true],
+  ['Erledigt: ごみ出し', true],
+  ['ごみ出し未完了', false],
+  ['ごみ出しparfait', false],
+])('“%s” ticks its task: %s', (line, isTick) => {
   const home = new Messenger();
-  home.add('Tap');
-  const text =
-    '家事\n☐ Bins (K) – あした ひる7:00\n☐ Cat – 本日 7:30 あさ\n☐ Tap すみ\n\nしるしをつけてね。';
-  expect(home.read(text).proposals.map(({ outcome }) => outcome)).toMatchObject([
-    { kind: 'heading' },
-    { task: { title: 'Bins', assignee: 'B', dueDate: '2027-01-07', dueTime: '19:00' } },
-    { task: { title: 'Cat', dueDate: '2027-01-06', dueTime: '07:30' } },
-    { kind: 'tick' },
-    { kind: 'howTo' },
-  ]);
+  home.add('ごみ出し');
+  home.add('ごみ出しpar');
+  expect(home.kinds(line)).toEqual([isTick ? 'tick' : 'add']);
 });

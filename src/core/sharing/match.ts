@@ -1,7 +1,7 @@
 import type { Chore, Day } from '../model';
 import { sectionOf, shownAs } from '../sections';
 import { fold } from '../text';
-import { ALL_WORDS } from '../words/catalogue';
+import { REPLY_WORDS } from '../words/replies';
 import { titleAlone, type Details } from './line-details';
 import { unmark, type Line } from './lines';
 
@@ -16,10 +16,17 @@ export interface Match {
   details: Details;
 }
 
+const DONE_WORD = Object.values(REPLY_WORDS)
+  .flatMap(({ done }) => done)
+  .join('|');
+/** Japanese needs no space before the word, and has marks of its own. */
+const SAID_DONE = new RegExp(
+  `^(?:${DONE_WORD})(?:[:,]?\\s|：)(.+)$|^(.+?)[,:、]?(?:\\s[-–—:])?(?:\\s|(?![a-z]))(?:${DONE_WORD})(?: ?[.!。！])?$`,
+  'i',
+);
+
 function withoutDoneWord(text: string): string | undefined {
-  const word = ALL_WORDS.map(({ paste }) => paste.doneWord.toLowerCase()).join('|');
-  const said = new RegExp(`^(?:${word})[:,]? (.+)$|^(.+?)[,:]?(?: [-–—])? (?:${word})[.!]?$`, 'i');
-  return (CROSSED.exec(text) ?? said.exec(text))?.slice(1).find(Boolean);
+  return (CROSSED.exec(text) ?? SAID_DONE.exec(text))?.slice(1).find(Boolean);
 }
 
 /** What a line may mean, the likeliest first. All but the first count only if they find a task. */

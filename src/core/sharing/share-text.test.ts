@@ -4,7 +4,7 @@ import { DAILY, everyDays, monthly, weekly } from '../../../tests/support/home';
 import { Messenger } from '../../../tests/support/pasting';
 import { plusDays } from '../calendar';
 import { cleanText, textProblem } from '../text';
-import { ALL_WORDS } from '../words/catalogue';
+import { REPLY_WORDS } from '../words/replies';
 import { readDueLabel, REGIONS } from './due-label';
 
 function busyHome(names) {
@@ -85,8 +85,8 @@ describe("one person's week", () => {
     expect(home.send('B')).toBeNull();
   });
 
-  test.each(ALL_WORDS)('ends in a line that is one short sentence', ({ share }) => {
-    expect(textProblem('TaskTitle', share.howToAnswer)).toBeNull();
+  test.each(Object.values(REPLY_WORDS))('ends in a line that is one short sentence', (words) => {
+    expect(textProblem('TaskTitle', words.howToAnswer)).toBeNull();
   });
 });
 

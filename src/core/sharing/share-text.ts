@@ -6,7 +6,8 @@ import { nameOf, peopleOf } from '../people';
 import { occurrences } from '../repeats';
 import { sectionOf, shownAs } from '../sections';
 import { withDone } from '../ticking';
-import { wordsFor } from '../words/catalogue';
+import { languageOf } from '../words/languages';
+import { REPLY_WORDS } from '../words/replies';
 import { isolate, isolateIfRightToLeft } from './isolate';
 import { DASH, detailsReader, signsOf, type ShareContext } from './line-details';
 import { DONE_BOX, OPEN_BOX, readLines, unmark } from './lines';
@@ -95,7 +96,7 @@ export function weekText(
     return formatDay(day, style, locale.tag) + (time ? ` ${formatTime(time, locale)}` : '');
   };
   const heading = [title, nameOf(person, names)].map(isolateIfRightToLeft).join(DASH);
-  const { howToAnswer } = wordsFor(locale).share;
+  const { howToAnswer } = REPLY_WORDS[languageOf(locale.tag)];
   return [headingOf(heading, context), ...linesOf(items, labelOf, context), '', howToAnswer].join(
     '\n',
   );

@@ -1,11 +1,11 @@
 import { shorten } from '../text';
 import type { GlanceWords } from '../words/glance';
-import { lettersIn, linesIn, type WidgetMetrics } from './layout';
+import { lettersIn, lettersOf, linesIn, type WidgetMetrics } from './layout';
 import { words, type Line, type Words } from './lines';
 import { noteCell } from './note-lines';
 import type { Standing } from './standing';
 
-const lengthOf = (texts: readonly string[]): number => texts.join('  ').length;
+const lengthOf = (texts: readonly string[]): number => lettersOf(texts.join('  '));
 
 /** Names the lists where `letters` is room enough, since a line that is cut would lose its count. */
 function dueElsewhere(others: Standing['others'], letters: number, strings: GlanceWords): string[] {
@@ -16,7 +16,8 @@ function dueElsewhere(others: Standing['others'], letters: number, strings: Glan
   const named = counted.map(({ title, count }) => dueIn(title, count));
   if (!first || lengthOf(named) <= letters) return named;
   if (counted.length > 1) return [dueInOthers(counted.reduce((sum, { count }) => sum + count, 0))];
-  const room = Math.max(4, letters - dueIn('', first.count).length);
+  const left = letters - lettersOf(dueIn('', first.count));
+  const room = Math.max(4, Math.floor((left * first.title.length) / lettersOf(first.title)));
   return [dueIn(shorten(first.title, room), first.count)];
 }
 

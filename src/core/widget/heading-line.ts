@@ -1,6 +1,6 @@
 import type { Chore } from '../model';
 import type { GlanceWords } from '../words/glance';
-import { widthOf, type WidgetMetrics } from './layout';
+import { lettersOf, widthOf, type WidgetMetrics } from './layout';
 import { words, type Cell, type Line, type Piece } from './lines';
 import { ADD_PATH, LIST_PATH } from './paths';
 import { HEADING_ROW } from './taps';
@@ -31,18 +31,21 @@ function undoCell(
   });
   if (shape === 'narrow')
     return { width: buttonWidth, gap: 0, runs: [[arrow(headingFont)]], control };
-  const runs = [[arrow(smallFont + 1), words(label, smallFont, 'accent')]];
   // It takes what the list's name and count leave, but always a third of the line.
-  const left = width - buttonWidth - widthOf(listTitle.length + 7, headingFont);
+  const left = width - buttonWidth - widthOf(lettersOf(listTitle) + 7, headingFont);
   const room = Math.max(left, Math.round(width / 3));
-  return { width: Math.min(widthOf(label.length + 4, smallFont), room), gap: 4, runs, control };
+  // Where the word for Undo would leave nothing of the title, the arrow has to say it.
+  const isCrowded = widthOf(lettersOf(strings.widget.undo('')) + 9, smallFont) > room;
+  const text = isCrowded ? title : label;
+  const runs = [[arrow(smallFont + 1), words(text, smallFont, 'accent')]];
+  return { width: Math.min(widthOf(lettersOf(text) + 4, smallFont), room), gap: 4, runs, control };
 }
 
 export function headingLine(heading: Heading, metrics: WidgetMetrics, strings: GlanceWords): Line {
   const { title, count, canAdd, undoes } = heading;
   const { headingFont: size, headingHeight: height } = metrics;
   const name = [words(title, size, 'accent', { isBold: true })];
-  if (count !== null) name.push(words(String(count), size, 'muted', { isRigid: true }));
+  if (count !== null) name.push(words(strings.number(count), size, 'muted', { isRigid: true }));
   const label = count === null ? title : strings.widget.heading(title, count);
   const cells: Cell[] = [
     { width: 'rest', gap: 7, runs: [name], control: { action: { path: LIST_PATH }, label } },

@@ -12,6 +12,11 @@ const LETTER = 0.52;
 export const linesIn = (height: number, size: number): number =>
   Math.max(1, Math.floor((height + 1) / (size * LEADING)));
 
+/** Chinese, Japanese and Korean characters, which are as wide as two letters. */
+const WIDE = /[\u2e80-\ud7a3\uff01-\uff60]/g;
+
+export const lettersOf = (text: string): number => text.length + (text.match(WIDE)?.length ?? 0);
+
 export const widthOf = (letters: number, size: number): number =>
   Math.ceil(letters * size * LETTER);
 

@@ -3,7 +3,7 @@ import { dayLabel, formatDay, formatTime } from '../date-labels';
 import type { Chore, Locale } from '../model';
 import { rowView, type RowView } from '../row-view';
 import { glanceWordsFor } from '../words/glance';
-import { lettersIn, linesIn, type WidgetMetrics } from './layout';
+import { lettersIn, lettersOf, linesIn, type WidgetMetrics } from './layout';
 import { words, type Cell, type Line, type Piece } from './lines';
 import { askPath, LIST_PATH } from './paths';
 import type { Snapshot } from './snapshot';
@@ -68,7 +68,7 @@ function arrange(row: RowView, detail: string | null, metrics: WidgetMetrics): P
   }));
   if (shape === 'low') return [[[title]], [[...small, ...badges]]];
   if (shape === 'roomy') return [[[title], small], [badges]];
-  const needsWidth = row.title.length > lettersIn(width - checkWidth - inset - size, rowFont);
+  const needsWidth = lettersOf(row.title) > lettersIn(width - checkWidth - inset - size, rowFont);
   if (detail && needsWidth) return [[[title], [...badges, ...small]], []];
   return [[[title], small], badges.map((badge) => [badge])];
 }

@@ -178,7 +178,10 @@ describe('a list longer than its snapshot', () => {
         const drawn = rows.map(({ id }) => id);
         expect(toDo).toEqual(expect.arrayContaining(drawn));
         if (gap === 0) expect(drawn).toEqual(toDo.slice(0, 6));
-        expect([count, notes[0]]).toEqual([toDo.length, `+${toDo.length - 6} more`]);
+        expect([count, notes[0]]).toEqual([
+          toDo.length,
+          `+${(toDo.length - 6).toLocaleString('en')} more`,
+        ]);
         widget.tap(drawn[0]);
       }
     },
@@ -193,7 +196,7 @@ describe('a list longer than its snapshot', () => {
     expect(widget.see()).toMatchObject({
       count: left,
       rows: [],
-      notes: ['Open the app for the rest.', `+${left} more`],
+      notes: ['Open the app for the rest.', `+${left.toLocaleString('en')} more`],
     });
   });
 

@@ -110,7 +110,7 @@ describe('the rows', () => {
     home.tick(home.add('Dishes', { repeat: DAILY, assignee: 'A', takeTurns: true }));
     home.tick(home.add('Post', { dueDate: '2027-01-02' }));
     const { details, lines } = widgetOf(home);
-    expect(details).toEqual({ open: [], Post: [], Dishes: ['Next: Tomorrow, Kai', 'S'] });
+    expect(details).toEqual({ open: [], Post: [], Dishes: ['Next: tomorrow, Kai', 'S'] });
     expect(piecesOf(lines.at(-1))).toMatchObject([
       { name: 'checkmark.circle.fill', tone: 'accent' },
       { text: 'Dishes', tone: 'muted' },
@@ -362,4 +362,21 @@ test('a link to the list gives back its path, and any other link none', () => {
     null,
     null,
   ]);
+});
+
+test('Undo still names its task where the word for it is long', () => {
+  const home = WIDGET_STATES['bin-day']();
+  const undoIn = (tag) => {
+    const snapshot = { ...home.snapshot(), listTitle: 'Haushalt' };
+    snapshot.locale = { ...snapshot.locale, tag };
+    const [heading] = widgetView(snapshot, [], home.now, {
+      width: 292,
+      height: 141,
+      fontScale: 1,
+    }).lines;
+    const { runs, control } = heading.cells[1];
+    return [runs[0][1].text, control.label];
+  };
+  expect(undoIn('en-GB')).toEqual(['Undo: Scoop the litter', 'Undo: Scoop the litter']);
+  expect(undoIn('de-DE')).toEqual(['Scoop the litter', 'Rückgängig: Scoop the litter']);
 });

@@ -1,4 +1,5 @@
 import { momentOf } from '../calendar';
+import { APP_NAME } from '../identity';
 import type { Chore, Day, Instant, Locale } from '../model';
 import { listOrder } from '../order';
 import { asOf } from '../repeats';
@@ -44,7 +45,7 @@ export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Ch
 export function messageView(message: string, size: WidgetSize, language = ENGLISH): WidgetView {
   const strings = glanceWordsFor(language);
   const metrics = widgetMetrics('M', size);
-  const heading = { title: strings.appName, count: null, canAdd: false, undoes: null };
+  const heading = { title: APP_NAME, count: null, canAdd: false, undoes: null };
   const places = Math.min(placesIn(metrics, false), PROMPT_PLACES);
   return {
     lines: [headingLine(heading, metrics, strings), promptLine(message, places, metrics)],

@@ -26,7 +26,7 @@ export function AssigneeSection(props: DraftProps): ReactNode {
         label={words.assignee}
         choices={CHOICES.map((value) => ({
           value,
-          label: value === 'none' ? words.none : assigneeLabel(value, names, locale),
+          label: value === 'none' ? words.nobody : assigneeLabel(value, names, locale),
         }))}
         chosen={whose}
         onChoose={(chosen) => change({ whose: chosen })}

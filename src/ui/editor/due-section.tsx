@@ -45,7 +45,7 @@ export function DueSection(props: DraftProps): ReactNode {
       <Choices
         label={words.due}
         choices={[
-          ...(ruleIn(draft, current) ? [] : [{ value: null, label: words.none }]),
+          ...(ruleIn(draft, current) ? [] : [{ value: null, label: words.noDate }]),
           { value: now.day, label: strings.dates.today },
           { value: tomorrow, label: strings.dates.tomorrow },
           { value: PICK, label: words.pickDate },

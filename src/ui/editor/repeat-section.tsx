@@ -20,7 +20,7 @@ import { weekdayChoices, withWeekdayToggled } from './weekday-choices';
 const words = strings.editor;
 
 const KIND_CHOICES = [
-  { value: null, label: words.none },
+  { value: null, label: words.noRepeat },
   ...KINDS.map((value) => ({ value, label: words.kinds[value] })),
 ];
 
@@ -44,7 +44,7 @@ function RuleControls({ rule, locale, onChange }: RuleProps): ReactNode {
       )}
       {rule.kind === 'monthly' && (
         <Stepper
-          label={words.dayOfMonth}
+          {...words.steppers.dayOfMonth}
           value={rule.dayOfMonth}
           max={31}
           onChange={(dayOfMonth) => onChange({ ...rule, dayOfMonth })}
@@ -52,7 +52,7 @@ function RuleControls({ rule, locale, onChange }: RuleProps): ReactNode {
       )}
       <Stepper
         key={rule.kind}
-        label={words.intervals[rule.kind]}
+        {...words.steppers[rule.kind]}
         value={rule.every}
         max={LIMITS.every[rule.kind]}
         onChange={(every) => onChange({ ...rule, every })}
@@ -65,13 +65,13 @@ function RuleControls({ rule, locale, onChange }: RuleProps): ReactNode {
 function sentenceFor({ draft, result, names, now, locale }: DraftProps): string | null {
   if (!repeats(result) || ruleProblem(draft.rule)) return null;
   const label = ({ day, assignee }: Occurrence): string => {
-    const when = dayLabel(day, now.day, locale);
+    const when = dayLabel(day, now.day, locale, 'inSentence');
     const isTurn = result.repeat.takeTurns;
     return isTurn ? words.dayFor(when, assigneeLabel(assignee, names, locale)) : when;
   };
   const [first, second] = occurrences(result, now.day);
-  const next = first && second && words.next(label(first), label(second));
-  return `${describeRepeat(result.repeat, locale)} ${next}`;
+  const rule = describeRepeat(result.repeat, locale);
+  return first && second ? words.ruleAndNext(rule, label(first), label(second)) : rule;
 }
 
 interface RepeatProps extends DraftProps {

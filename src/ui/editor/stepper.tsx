@@ -27,6 +27,9 @@ const useStyles = themed((palette) => ({
 
 interface StepperProps {
   label: string;
+  /** The names of its two buttons. */
+  more: string;
+  less: string;
   value: number;
   max: number;
   /** Gets NaN for as long as what is typed is not a whole number in range. */
@@ -34,7 +37,7 @@ interface StepperProps {
 }
 
 /** A whole number from 1 to `max`, stepped or typed. */
-export function Stepper({ label, value, max, onChange }: StepperProps): ReactNode {
+export function Stepper({ label, more, less, value, max, onChange }: StepperProps): ReactNode {
   const styles = useStyles();
   const [typed, setTyped] = useState('');
   const isValid = !Number.isNaN(value);
@@ -49,7 +52,7 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
         <View style={styles.stepper}>
           <IconButton
             icon="minus"
-            label={strings.editor.decrease(label)}
+            label={less}
             disabled={!(value > 1)}
             onPress={() => onChange(value - 1)}
           />
@@ -58,13 +61,13 @@ export function Stepper({ label, value, max, onChange }: StepperProps): ReactNod
             inputMode="numeric"
             selectTextOnFocus
             maxLength={20}
-            value={isValid ? String(value) : typed}
+            value={isValid ? strings.number(value) : typed}
             onChangeText={type}
             style={[styles.number, { width: TARGET * useTextScale() }]}
           />
           <IconButton
             icon="plus"
-            label={strings.editor.increase(label)}
+            label={more}
             disabled={value >= max}
             onPress={() => onChange(isValid ? value + 1 : 1)}
           />

@@ -17,7 +17,7 @@ export const AwayOffer = memo(function AwayOffer(): ReactNode {
   return (
     <Offer
       icon="suitcase"
-      text={words.until(dayLabel(until, now.day, locale))}
+      text={words.until(dayLabel(until, now.day, locale, 'inSentence'))}
       action={{ label: words.comeBack, onPress }}
     />
   );

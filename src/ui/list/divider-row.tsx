@@ -42,7 +42,7 @@ function HeadingWords({
         {words.sections[section]}
       </Type>
       <Type variant="note" tone="muted" style={styles.count}>
-        {count}
+        {strings.number(count)}
       </Type>
     </>
   );

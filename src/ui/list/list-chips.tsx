@@ -75,7 +75,7 @@ const Chip = memo(function Chip({ list, isActive, ref }: ChipProps): ReactNode {
       {due > 0 && (
         <View style={styles.due}>
           <Type variant="captionStrong" tone="accent">
-            {due}
+            {strings.number(due)}
           </Type>
         </View>
       )}

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { APP_NAME } from '../../core/identity';
 import { Button } from '../parts/button';
 import { Message } from '../parts/message';
 import { Screen } from '../parts/page';
@@ -32,20 +33,22 @@ export function ListScreen(): ReactNode {
   // A second list is as likely to be for shopping, so it suggests chores only when asked.
   const isOnlyList = useEngineState(({ lists }) => lists.length === 1);
   const isSuggesting = offer === 'suggestions' || (isEmpty && isOnlyList);
+  // There the suggestions leave room for the words of an empty list, but not for its picture too.
+  const isShort = useWindowDimensions().height < 720;
   const added = useTask((offer === 'quickChoices' && spotlight?.id) || '');
   const chosen = added?.tick ? undefined : added;
 
   return (
     <Screen>
       <View style={styles.fill} {...touchHandlers}>
-        <View role="heading" aria-level={1} aria-label={strings.appName} />
+        <View role="heading" aria-level={1} aria-label={APP_NAME} />
         <View style={styles.top}>
           <ListChips />
           <ListMenu />
         </View>
         <SortBar />
         {isEmpty ? (
-          <Message icon="pencil" text={strings.list.empty}>
+          <Message icon={isSuggesting && isShort ? null : 'pencil'} text={strings.list.empty}>
             {!isSuggesting && <Button label={strings.suggestions.show} onPress={() => suggest()} />}
           </Message>
         ) : (

@@ -43,7 +43,7 @@ export const SortBar = memo(function SortBar(): ReactNode {
   const current = useEngineState((state) => state.settings.sortMode);
   const [menu, showMenu] = usePopupMenu();
   const button = useRef<View>(null);
-  const label = words.sortBy(words.sortModes[current]);
+  const label = words.sortedBy[current];
   const items = SORT_MODES.map((sortMode) => ({
     label: words.sortModes[sortMode],
     checked: sortMode === current,

@@ -116,7 +116,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
       )}
       <Touch
         ref={assignButton}
-        aria-label={strings.row.assign(
+        aria-label={strings.list.assign(
           task.title,
           assigneeLabel(shownAs(task, now.day).assignee, names, locale),
           view.badges.map(({ initial }) => initial).join(' '),

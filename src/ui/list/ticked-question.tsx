@@ -38,7 +38,7 @@ export function TickedQuestion(): ReactNode {
   return (
     <Question heading={task.title} answers={answers} onDismiss={close}>
       <Type tone="muted">
-        {`${strings.list.tickedOn(dayLabel(task.tick.day, now.day, locale))}\n${view.due}`}
+        {`${strings.list.tickedOn(dayLabel(task.tick.day, now.day, locale, 'inSentence'))}\n${view.due}`}
       </Type>
     </Question>
   );

@@ -14,7 +14,7 @@ const useStyles = themed((palette) => ({
 }));
 
 interface MessageProps {
-  icon: IconName;
+  icon: IconName | null;
   heading?: string;
   text?: string;
   /** An error's own words, for whoever is asked to help. */
@@ -26,11 +26,14 @@ interface MessageProps {
 /** Fills the room where there is nothing else to show. */
 export function Message({ icon, heading, text, cause, children }: MessageProps): ReactNode {
   const styles = useStyles();
+  const { accent } = usePalette();
   return (
     <ScrollView contentContainerStyle={styles.message} keyboardShouldPersistTaps="handled">
-      <View style={styles.disc}>
-        <Icon name={icon} size={32} color={usePalette().accent} />
-      </View>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} color={accent} />
+        </View>
+      )}
       {heading && (
         <Type variant="title" role="heading" aria-level={1} style={styles.text}>
           {heading}

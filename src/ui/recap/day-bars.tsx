@@ -42,7 +42,7 @@ export function DayBars({ recap, locale }: { recap: Recap; locale: Locale }): Re
             aria-label={words.countFor(formatDay(day, 'weekday', locale.tag), total)}
             style={styles.day}
           >
-            {total > 0 && <Type variant="captionStrong">{total}</Type>}
+            {total > 0 && <Type variant="captionStrong">{strings.number(total)}</Type>}
             <View style={[styles.bar, total === 0 && styles.empty]}>
               {credits
                 .filter(({ count }) => count > 0)

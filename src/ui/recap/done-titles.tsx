@@ -78,7 +78,7 @@ function ChoreLine({ chore, names, locale }: Shared & { chore: DoneChore }): Rea
           <View key={assignee} style={styles.credit}>
             {count < chore.count && (
               <Type variant="caption" tone="muted">
-                {count}
+                {strings.number(count)}
               </Type>
             )}
             <Badges badges={badgesOf(assignee, names)} size={20} palette={palette} />

@@ -49,7 +49,7 @@ export function RecapCard({ recap, names, locale, isPosing, ref }: RecapCardProp
           </Type>
           <View style={styles.total}>
             <Type variant="figure" tone="onHero" maxFontSizeMultiplier={1.3}>
-              {total}
+              {strings.number(total)}
             </Type>
             <Type variant="title" tone="onHero">
               {words.done(total)}
@@ -67,7 +67,7 @@ export function RecapCard({ recap, names, locale, isPosing, ref }: RecapCardProp
                   <Badges badges={badgesOf(assignee, names)} size={24} palette={palette} />
                 )}
                 <Type style={styles.grow}>{label}</Type>
-                <Type variant="title">{count}</Type>
+                <Type variant="title">{strings.number(count)}</Type>
               </View>
               <View style={styles.track}>
                 <View

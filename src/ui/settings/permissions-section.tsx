@@ -32,7 +32,7 @@ function PermissionLine({ page, permission }: PermissionProps): ReactNode {
         <Button
           kind="soft"
           label={words.openSettings}
-          name={words.openSettingsFor(words[page])}
+          name={words.openSettingsFor[page]}
           onPress={() => void openSettings(page)}
         />
       )}

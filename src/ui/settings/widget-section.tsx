@@ -43,7 +43,7 @@ function Preview(): ReactNode {
         style={styles.wallpaper}
       />
       <Type variant="caption" tone="muted" style={styles.caption}>
-        {strings.widget.preview}
+        {strings.aboutWidget.preview}
       </Type>
     </View>
   );
@@ -64,7 +64,9 @@ function Controls(): ReactNode {
         onChoose={(size) => dispatch({ type: 'editSettings', edit: { widgetTextSize: size } })}
       />
       <Line label={words.opacity}>
-        <Type tone="muted" style={styles.percent}>{`${widgetOpacity}%`}</Type>
+        <Type tone="muted" style={styles.percent}>
+          {words.percent(widgetOpacity)}
+        </Type>
       </Line>
       <PercentSlider
         label={words.opacity}

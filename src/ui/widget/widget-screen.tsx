@@ -18,7 +18,7 @@ export function WidgetScreen(): ReactNode {
     <>
       <LiveWidget page={widgetPage} onOpen={widgetPage.openApp} style={styles.wallpaper} />
       <Type variant="caption" tone="muted" role="heading" aria-level={1} style={styles.caption}>
-        {strings.widget.caption}
+        {strings.aboutWidget.caption}
       </Type>
     </>
   );

@@ -30,7 +30,8 @@ export default function layout(props: WidgetProps, environment: Environment): Re
   }
 
   const size = { ...(props.size ?? SMALLEST), fontScale };
-  const view = widgetView(snapshotIn(props), parseQueue(props.queue), date.getTime(), size);
+  const { tag = 'en', queue } = props;
+  const view = widgetView(snapshotIn(props), parseQueue(queue), date.getTime(), size, { tag });
   const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
   const colors = widgetColors(colorScheme, view.opacity);
   return <IosWidget view={view} colors={isTinted ? tinted(colors) : colors} />;

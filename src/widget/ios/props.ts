@@ -4,6 +4,8 @@ import { parseSnapshot, type Snapshot } from '../../core/widget/snapshot';
 export interface WidgetProps {
   /** Written by the app. */
   snapshot?: string;
+  /** Written by the app: its language, for as long as there is no snapshot. */
+  tag?: string;
   /** Written by the app, and read by the patched timeline provider. */
   redrawMinutes?: number[];
   /** In points. Added by the patched timeline provider. */

@@ -155,7 +155,7 @@ export function expoModules(phone, runtime) {
     }),
     ExpoCrypto: { randomUUID },
     ExpoLocalization: {
-      getLocales: () => [{ languageTag: phone.language }],
+      getLocales: () => [phone.language].flat().map((languageTag) => ({ languageTag })),
       getCalendars: () => [
         { timeZone: phone.zone ?? process.env.TZ, uses24hourClock: phone.hour24, firstWeekday: 1 },
       ],

@@ -1,15 +1,25 @@
-/* eslint-disable max-lines -- A catalogue is looked up, not read through. */
+import { APP_NAME } from '../../identity';
 import { LIMITS } from '../../model';
 import type { Refusal } from '../../refusal';
 import type { Suggestion } from '../../suggestions';
 import { MOST_TEXT } from '../../text';
-import { glance } from './glance';
-import { counted, every, listed, number } from './grammar';
+import { ended, listed, type Grammar } from '../grammar';
 
-const tooLong = (limit: number): string => `Too long: the limit is ${limit} characters.`;
+const TASKS = { one: 'task', other: 'tasks' };
+const CHORES = { one: 'chore', other: 'chores' };
+const ITEMS = { one: 'item', other: 'items' };
 
-export const en = {
-  ...glance,
+const tooLong = (limit: string) => `Too long: the limit is ${limit} characters.`;
+
+const IN_NORTH_AMERICA = {
+  dishes: 'Do the dishes',
+  worktops: 'Wipe the counters',
+  bins: 'Take out the trash',
+  shop: 'Buy groceries',
+};
+
+export const app = ({ n, counted, plural, region }: Grammar) => ({
+  pageTitle: `${APP_NAME}`,
   firstListTitle: 'Chores',
   actions: {
     back: 'Back',
@@ -24,11 +34,11 @@ export const en = {
     emptyName: 'Enter a name.',
     emptyListTitle: 'Give the list a name.',
     emptyTaskTitle: 'Enter a title.',
-    longName: tooLong(LIMITS.nameLength),
-    longListTitle: tooLong(LIMITS.listTitleLength),
-    longTaskTitle: tooLong(LIMITS.taskTitleLength),
-    tooManyTasks: `The limit is ${number(LIMITS.tasks)} tasks. Delete or clear some to make room.`,
-    tooManyLists: `The limit is ${LIMITS.lists} lists. Delete one to make room.`,
+    longName: tooLong(n(LIMITS.nameLength)),
+    longListTitle: tooLong(n(LIMITS.listTitleLength)),
+    longTaskTitle: tooLong(n(LIMITS.taskTitleLength)),
+    tooManyTasks: `The limit is ${n(LIMITS.tasks)} tasks. Delete or clear some to make room.`,
+    tooManyLists: `The limit is ${n(LIMITS.lists)} lists. Delete one to make room.`,
     noWeekdays: 'Choose at least one weekday.',
     badRepeat: 'A number under Repeat is out of range.',
     badDate: 'That is not a valid date or time.',
@@ -44,35 +54,35 @@ export const en = {
   },
   lists: {
     heading: 'Lists',
-    counts: (open: number, total: number): string => `${open} open · ${total} total`,
-    countsOfCurrent: (open: number, total: number): string =>
-      `${open} open · ${total} total · Current`,
-    withDue: (title: string, due: number): string => `${title}, ${due} due`,
+    counts: (open: number, total: number) => `${n(open)} open · ${n(total)} total`,
+    countsOfCurrent: (open: number, total: number) =>
+      `${n(open)} open · ${n(total)} total · Current`,
+    withDue: (title: string, due: number) => `${title}, ${n(due)} due`,
     newList: 'New list',
     create: 'Create',
     name: 'List name',
-    rename: (title: string): string => `Rename ${title}`,
+    rename: (title: string) => `Rename ${title}`,
     renameHeading: 'Rename list',
-    delete: (title: string): string => `Delete ${title}`,
-    confirm: (title: string): string => `Delete “${title}”?`,
-    willLose: (count: number): string =>
-      `${counted(count, 'task')} will be lost. What you ticked off stays in the recap.`,
+    delete: (title: string) => `Delete ${title}`,
+    confirm: (title: string) => `Delete “${title}”?`,
+    willLose: (count: number) =>
+      `${counted(count, TASKS)} will be lost. What you ticked off stays in the recap.`,
     nothingToLose: 'It has no tasks. What you ticked off stays in the recap.',
   },
   recap: {
     heading: 'Recap',
-    span: (first: string, last: string): string => `Last 7 days · ${first} – ${last}`,
-    partDay: (day: string, time: string): string => `The first bar is ${day}, from ${time}.`,
-    countFor: (label: string, count: number): string => `${label}: ${count}`,
-    done: (count: number): string => (count === 1 ? 'chore done' : 'chores done'),
-    summary: (count: number): string => `Last 7 days: ${counted(count, 'chore')} done`,
-    times: (title: string, count: number): string => (count > 1 ? `${title} ×${count}` : title),
-    doneBy: (title: string, name: string): string => `${title} (${name})`,
-    sharedBy: (title: string, shares: readonly { name: string; count: number }[]): string =>
-      `${title} (${shares.map(({ name, count }) => `${name} ${count}`).join(', ')})`,
-    shop: (list: string, count: number): string => `${list}: ${counted(count, 'item')}`,
-    shopOfDeletedList: (count: number): string => `A deleted list: ${counted(count, 'item')}`,
-    empty: 'Nothing ticked off in the last 7 days.',
+    span: (first: string, last: string) => `Last ${n(7)} days · ${first} – ${last}`,
+    partDay: (day: string, time: string) => `The first bar is ${day}, from ${time}.`,
+    countFor: (label: string, count: number) => `${label}: ${n(count)}`,
+    done: (count: number) => plural(count, { one: 'chore done', other: 'chores done' }),
+    summary: (count: number) => `Last ${n(7)} days: ${counted(count, CHORES)} done`,
+    times: (title: string, count: number) => (count > 1 ? `${title} ×${n(count)}` : title),
+    doneBy: (title: string, name: string) => `${title} (${name})`,
+    sharedBy: (title: string, shares: readonly { name: string; count: number }[]) =>
+      `${title} (${shares.map(({ name, count }) => `${name} ${n(count)}`).join(', ')})`,
+    shop: (list: string, count: number) => `${list}: ${counted(count, ITEMS)}`,
+    shopOfDeletedList: (count: number) => `A deleted list: ${counted(count, ITEMS)}`,
+    empty: `Nothing ticked off in the last ${n(7)} days.`,
     showAll: 'Show all',
     showFewer: 'Show fewer',
     shareText: 'Share text',
@@ -87,31 +97,42 @@ export const en = {
     textSize: 'Text size',
     textSizes: { S: 'Small', M: 'Medium', L: 'Large' },
     opacity: 'Background opacity',
+    percent: (value: number) => `${n(value)}%`,
     openWidget: 'Open the widget on its own page',
+  },
+  aboutWidget: {
+    description: 'Tick off chores without opening the app.',
+    caption: 'The home screen widget. It works with the app closed.',
+    preview: 'A preview. Ticks here are not saved.',
+    cannotRead: 'The list could not be read. Open the app.',
+    notSaved: 'Not saved. Open the app.',
   },
   list: {
     menu: 'More options',
     sortModes: { added: 'Added', due: 'Due date', assignee: 'Assignee' },
-    sortBy: (mode: string): string => `Sort: ${mode}`,
-    progress: (open: number, done: number): string =>
-      done > 0 ? `${open} open · ${done} done` : `${open} open`,
+    sortedBy: { added: 'Sort: Added', due: 'Sort: Due date', assignee: 'Sort: Assignee' },
+    progress: (open: number, done: number) =>
+      done > 0 ? `${n(open)} open · ${n(done)} done` : `${n(open)} open`,
     entry: 'Add a task',
     add: 'Add',
     empty: 'No tasks yet — type one below.',
     allDone: 'All done',
     nothingToday: 'Nothing is due today.',
     sections: { comingUp: 'Coming up', done: 'Done' },
-    moreFor: (title: string): string => `More for ${title}`,
-    tickedOn: (day: string): string => `Last ticked: ${day}`,
-    missed: (count: number): string => `${counted(count, 'repeat')} missed`,
+    moreFor: (title: string) => `More for ${title}`,
+    /** Ends with the badges' letters, so that voice control answers to what is on the screen. */
+    assign: (title: string, whose: string, initials: string) =>
+      `Assign ${title}, now ${whose}${initials && ` (${initials})`}`,
+    tickedOn: (day: string) => `Last ticked: ${day}`,
+    missed: (count: number) => `${counted(count, { one: 'repeat', other: 'repeats' })} missed`,
     skipMissed: 'Skip missed',
     showCompleted: 'Show completed',
     clearCompleted: 'Clear completed',
     untickAll: 'Untick all',
     hint: {
       title: 'Tick from your home screen',
-      ios: 'Hold your home screen, tap Edit, then Add Widget, and choose Chores for Two.',
-      android: 'Hold your home screen, tap Widgets, and drag Chores for Two into place.',
+      ios: `Hold your home screen, tap Edit, then Add Widget, and choose ${APP_NAME}.`,
+      android: `Hold your home screen, tap Widgets, and drag ${APP_NAME} into place.`,
       web: 'The phone app has a home screen widget. Try it here under Settings.',
     },
   },
@@ -119,16 +140,16 @@ export const en = {
     thisTime: 'This time',
     fromNowOn: 'From now on',
     didIt: 'Who did it',
-    thisTimeName: (who: string): string => `${who} this time`,
-    fromNowOnName: (who: string): string => `${who} from now on`,
-    didItName: (who: string): string => `${who} did it`,
+    thisTimeName: (who: string) => `${who} this time`,
+    fromNowOnName: (who: string) => `${who} from now on`,
+    didItName: (who: string) => `${who} did it`,
   },
   quick: {
-    label: (title: string): string => `Quick choices for ${title}`,
+    label: (title: string) => `Quick choices for ${title}`,
     every: {
-      daily: (count: number): string => `${count} days`,
-      weekly: (count: number): string => `${count} weeks`,
-      monthly: (count: number): string => `${count} months`,
+      daily: (count: number) => `${n(count)} days`,
+      weekly: (count: number) => `${n(count)} weeks`,
+      monthly: (count: number) => `${n(count)} months`,
     },
     remind: 'Remind',
   },
@@ -139,11 +160,11 @@ export const en = {
     help: 'The chosen chores rest until then, with no reminders.',
     nothing: 'No repeat is due before that day.',
     tooSoon: 'Choose a day after today.',
-    rest: (count: number): string => `Rest ${counted(count, 'chore')}`,
-    resting: (count: number): string => `Resting ${counted(count, 'chore')}`,
-    until: (day: string): string => `Away. Back: ${day}`,
+    rest: (count: number) => `Rest ${counted(count, CHORES)}`,
+    resting: (count: number) => `Resting ${counted(count, CHORES)}`,
+    until: (day: string) => `Away. Back: ${day}`,
     comeBack: 'We’re back',
-    cameBack: (count: number): string => `${counted(count, 'chore')} back on the list`,
+    cameBack: (count: number) => `${counted(count, CHORES)} back on the list`,
   },
   steps: {
     labels: {
@@ -156,42 +177,44 @@ export const en = {
     },
     tomorrowName: 'Move to tomorrow',
     notices: {
-      doneEarly: (title: string): string => `Ticked “${title}” early`,
-      untick: (title: string): string => `Unticked “${title}”`,
-      doneYesterday: (title: string): string => `Ticked “${title}” for yesterday`,
-      tomorrow: (title: string): string => `Moved “${title}” to tomorrow`,
-      skip: (title: string): string => `Skipped “${title}”`,
-      skipNext: (title: string): string => `Skipped the next “${title}”`,
+      doneEarly: (title: string) => `Ticked “${title}” early`,
+      untick: (title: string) => `Unticked “${title}”`,
+      doneYesterday: (title: string) => `Ticked “${title}” for yesterday`,
+      tomorrow: (title: string) => `Moved “${title}” to tomorrow`,
+      skip: (title: string) => `Skipped “${title}”`,
+      skipNext: (title: string) => `Skipped the next “${title}”`,
     },
   },
   notices: {
-    deleted: (title: string): string => `Deleted “${title}”`,
-    ticked: (title: string): string => `Ticked “${title}”`,
-    assigned: (title: string): string => `Reassigned “${title}”`,
-    skippedMissed: (count: number): string => `Skipped ${counted(count, 'missed repeat')}`,
-    moved: (title: string, list: string): string => `Moved “${title}” to ${list}`,
-    turnsEnded: (title: string): string => `“${title}” no longer takes turns`,
-    cleared: (count: number): string => `Cleared ${counted(count, 'task')}`,
-    unticked: (count: number): string => `Unticked ${counted(count, 'task')}`,
-    savedOnLeaving: (title: string): string => `Saved your changes to “${title}”`,
-    notSavedOnLeaving: (title: string, cause: string): string =>
+    deleted: (title: string) => `Deleted “${title}”`,
+    ticked: (title: string) => `Ticked “${title}”`,
+    assigned: (title: string) => `Reassigned “${title}”`,
+    skippedMissed: (count: number) =>
+      `Skipped ${counted(count, { one: 'missed repeat', other: 'missed repeats' })}`,
+    moved: (title: string, list: string) => `Moved “${title}” to ${list}`,
+    turnsEnded: (title: string) => `“${title}” no longer takes turns`,
+    cleared: (count: number) => `Cleared ${counted(count, TASKS)}`,
+    unticked: (count: number) => `Unticked ${counted(count, TASKS)}`,
+    savedOnLeaving: (title: string) => `Saved your changes to “${title}”`,
+    notSavedOnLeaving: (title: string, cause: string) =>
       `Your changes to “${title}” were not saved. ${cause}`,
   },
   rule: {
-    daily: (count: number): string =>
-      count === 1 ? 'Every day.' : `Every ${count} days, counted from the last tick.`,
-    weekly: (count: number, days: readonly string[]): string =>
-      `${every(count, 'week')} on ${listed(days)}.`,
-    monthly: (count: number, day: number): string =>
-      `${every(count, 'month')} on day ${day}${day > 28 ? ', or the last day if sooner' : ''}.`,
-    yearly: (day: string): string => `Every year on ${day}.`,
+    daily: (count: number) =>
+      count === 1 ? 'Every day.' : `Every ${n(count)} days, counted from the last tick.`,
+    weekly: (count: number, days: readonly string[]) =>
+      `Every ${count === 1 ? 'week' : `${n(count)} weeks`} on ${listed(days, 'and')}.`,
+    monthly: (count: number, day: number) =>
+      `Every ${count === 1 ? 'month' : `${n(count)} months`} on day ${n(day)}${day > 28 ? ', or the last day if sooner' : ''}.`,
+    yearly: (day: string) => ended(`Every year on ${day}`),
   },
   editor: {
     heading: 'Edit task',
     title: 'Title',
     assignee: 'Assignee',
-    none: 'None',
+    nobody: 'None',
     due: 'Due',
+    noDate: 'None',
     pickDate: 'Pick date',
     time: 'Time',
     date: 'Date',
@@ -200,30 +223,47 @@ export const en = {
     reminderOff: 'Off',
     offsets: {
       0: 'At time',
-      10: '10 min early',
-      30: '30 min early',
-      60: '60 min early',
-      1440: '1 day early',
-      10080: '1 week early',
+      10: `${n(10)} min early`,
+      30: `${n(30)} min early`,
+      60: `${n(60)} min early`,
+      1440: `${n(1)} day early`,
+      10080: `${n(1)} week early`,
     },
     needsTime: 'Needs a time',
     reminderPassed: 'Reminder time has passed.',
     moveLater: 'Move later ones too',
-    covered: (whose: string): string => `This time only: ${whose}.`,
+    covered: (whose: string) => `This time only: ${whose}.`,
     repeat: 'Repeat',
+    noRepeat: 'None',
     kinds: { daily: 'Daily', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
-    intervals: {
-      daily: 'Days between repeats',
-      weekly: 'Weeks between repeats',
-      monthly: 'Months between repeats',
+    steppers: {
+      daily: {
+        label: 'Days between repeats',
+        more: 'Increase days between repeats',
+        less: 'Decrease days between repeats',
+      },
+      weekly: {
+        label: 'Weeks between repeats',
+        more: 'Increase weeks between repeats',
+        less: 'Decrease weeks between repeats',
+      },
+      monthly: {
+        label: 'Months between repeats',
+        more: 'Increase months between repeats',
+        less: 'Decrease months between repeats',
+      },
+      dayOfMonth: {
+        label: 'Day of the month',
+        more: 'Increase day of the month',
+        less: 'Decrease day of the month',
+      },
     },
-    outOfRange: (max: number): string => `Enter a whole number from 1 to ${max}.`,
-    dayOfMonth: 'Day of the month',
+    outOfRange: (max: number) => `Enter a whole number from ${n(1)} to ${n(max)}.`,
     weekdays: 'Weekdays',
-    increase: (label: string): string => `Increase ${label.toLowerCase()}`,
-    decrease: (label: string): string => `Decrease ${label.toLowerCase()}`,
-    next: (first: string, second: string): string => `Next: ${first}, then ${second}.`,
-    dayFor: (day: string, whose: string): string => `${day} (${whose})`,
+    /** `rule` is one of the sentences above. */
+    ruleAndNext: (rule: string, first: string, second: string) =>
+      ended(`${rule} Next: ${first}, then ${second}`),
+    dayFor: (day: string, whose: string) => `${day} (${whose})`,
     takeTurns: 'Take turns',
     turnsEnd: 'Take turns ends, because it needs a repeat that is one person’s.',
     list: 'List',
@@ -231,45 +271,43 @@ export const en = {
     gone: 'This task has been deleted.',
   },
   paste: {
-    /** What someone writes beside a line to say that it is done. */
-    doneWord: 'done',
-    added: (count: number): string => `Added ${counted(count, 'task')}`,
-    reopened: (count: number): string => `Reopened ${counted(count, 'task')}`,
-    reopenedOne: (title: string): string => `Reopened “${title}”`,
-    ticked: (count: number): string => `Ticked ${counted(count, 'task')}`,
-    tickedFor: (count: number, name: string): string => `Ticked ${number(count)} for ${name}`,
+    added: (count: number) => `Added ${counted(count, TASKS)}`,
+    reopened: (count: number) => `Reopened ${counted(count, TASKS)}`,
+    reopenedOne: (title: string) => `Reopened “${title}”`,
+    ticked: (count: number) => `Ticked ${counted(count, TASKS)}`,
+    tickedFor: (count: number, name: string) => `Ticked ${n(count)} for ${name}`,
     unchanged: 'Nothing changed.',
-    linesTooLong: (count: number): string =>
-      `${counted(count, 'line')} left here: too long for the limit of ${LIMITS.taskTitleLength} characters.`,
+    linesTooLong: (count: number) =>
+      `${counted(count, { one: 'line', other: 'lines' })} left here: too long for the limit of ${n(LIMITS.taskTitleLength)} characters.`,
     refusals: {
-      tooManyLines: `Too many lines: paste up to ${number(LIMITS.pastedLines)} at a time.`,
-      tooManyLongLines: `Not pasted: over ${number(MOST_TEXT.field)} characters are in lines too long for a task.`,
-      field: `Not pasted: a field holds up to ${number(MOST_TEXT.field)} characters.`,
-      paste: `Not pasted: the limit is ${number(MOST_TEXT.paste)} characters at a time.`,
+      tooManyLines: `Too many lines: paste up to ${n(LIMITS.pastedLines)} at a time.`,
+      tooManyLongLines: `Not pasted: over ${n(MOST_TEXT.field)} characters are in lines too long for a task.`,
+      field: `Not pasted: a field holds up to ${n(MOST_TEXT.field)} characters.`,
+      paste: `Not pasted: the limit is ${n(MOST_TEXT.paste)} characters at a time.`,
     },
   },
   review: {
     heading: 'Check what was pasted',
     hint: 'Tap a line to change what happens to it.',
-    otherList: (title: string): string =>
+    otherList: (title: string) =>
       `This was sent from “${title}”. To tick that list, open it and paste there.`,
     settled: 'No change',
     confirm: 'Confirm',
-    toAdd: (count: number): string => `${number(count)} to add`,
-    toReopen: (count: number): string => `${number(count)} to reopen`,
-    toTick: (count: number): string => `${number(count)} to tick`,
+    toAdd: (count: number) => `${n(count)} to add`,
+    toReopen: (count: number) => `${n(count)} to reopen`,
+    toTick: (count: number) => `${n(count)} to tick`,
     nothingToDo: 'Nothing will change',
-    stranger: (sign: string): string => `Nobody here is “${sign}”`,
+    stranger: (sign: string) => `Nobody here is “${sign}”`,
     outcomes: {
       add: 'New task',
       addDone: 'New task, already ticked',
       tick: 'Tick',
-      tickFor: (whose: string): string => `Tick for ${whose}`,
+      tickFor: (whose: string) => `Tick for ${whose}`,
       early: 'Done early',
-      earlyBy: (whose: string): string => `Done early by ${whose}`,
+      earlyBy: (whose: string) => `Done early by ${whose}`,
       reopen: 'Open it again',
-      handBack: `Over ${LIMITS.taskTitleLength} characters: goes back to the field`,
-      waits: (name: string): string => `Not ticked: ${name}’s turn comes first`,
+      handBack: `Over ${n(LIMITS.taskTitleLength)} characters: goes back to the field`,
+      waits: (name: string) => `Not ticked: ${name}’s turn comes first`,
       heading: 'Heading, left out',
       howTo: 'How to answer, left out',
       remark: 'Message, left out',
@@ -289,19 +327,18 @@ export const en = {
   },
   share: {
     list: 'Share as text',
-    sendTasks: (name: string): string => `Send ${name}’s tasks`,
-    /** Other phones know a message by this line. Keep it under 120 characters. */
-    howToAnswer: 'To answer, copy this message, put ✅ beside what you’ve done and send it back.',
-    nothingFor: (name: string): string => `${name} has nothing to do in the next seven days.`,
+    sendTasks: (name: string) => `Send ${name}’s tasks`,
+    nothingFor: (name: string) => `${name} has nothing to do in the next seven days.`,
     nothingToShare: 'There is nothing in this list to share.',
     copied: 'Copied to the clipboard.',
     downloaded: 'Picture downloaded.',
-    failed: (cause: string): string => `Could not share: ${cause}`,
+    failed: (cause: string) => `Could not share: ${cause}`,
   },
   suggestions: {
     heading: 'Or tap some common chores',
     show: 'Suggest chores',
     done: 'Finish',
+    /** A country may put in a chore of its own that is done as often. */
     titles: {
       dishes: 'Wash up',
       dinner: 'Cook dinner',
@@ -323,14 +360,15 @@ export const en = {
       fridge: 'Clean the fridge',
       oven: 'Clean the oven',
       alarms: 'Test smoke alarms',
+      ...((region === 'US' || region === 'CA') && IN_NORTH_AMERICA),
     } satisfies Record<Suggestion, string>,
   },
   reminders: {
     channel: 'Chore reminders',
     done: 'Done',
-    snooze: 'Snooze 1 hour',
+    snooze: `Snooze ${n(1)} hour`,
     openApp: {
-      title: 'Open Chores for Two',
+      title: `Open ${APP_NAME}`,
       body: 'A chore is due. Open the app to keep your reminders coming.',
     },
     blocked: 'Notifications are off, so reminders will not appear.',
@@ -338,7 +376,7 @@ export const en = {
       'Notifications are off, so reminders will not appear. Allow notifications for this site under the icon in the address bar.',
     late: 'Reminders may come late, even after a chore is due, until you allow “Alarms & reminders”.',
     browserHelp: 'Allow notifications for this site under the icon in the address bar.',
-    failed: (cause: string): string => `Reminders could not be set (${cause}). Trying again.`,
+    failed: (cause: string) => `Reminders could not be set (${cause}). Trying again.`,
   },
   access: {
     reminders: 'Reminders',
@@ -352,7 +390,10 @@ export const en = {
     permissions: { granted: 'Allowed', denied: 'Blocked', unasked: 'Not asked yet' },
     allow: 'Allow',
     openSettings: 'Open settings',
-    openSettingsFor: (name: string): string => `Open settings for ${name.toLowerCase()}`,
+    openSettingsFor: {
+      notifications: 'Open settings for notifications',
+      exactAlarms: 'Open settings for exact alarms',
+    },
   },
   ads: {
     ads: 'Ads',
@@ -380,10 +421,10 @@ export const en = {
       unavailable: 'Nothing has been changed. Check that the device has free space, and retry.',
     },
     findings: {
-      format: (found: number, known: number): string =>
-        `The data has format ${found}, and this version reads up to format ${known}.`,
+      format: (found: number, known: number) =>
+        `The data has format ${n(found)}, and this version reads up to format ${n(known)}.`,
       tables: 'The database does not have the expected tables.',
-      record: (table: string): string => `A record in “${table}” cannot be read.`,
+      record: (table: string) => `A record in “${table}” cannot be read.`,
       settings: 'The settings and the lists do not belong together.',
     },
     startAfresh: 'Start afresh',
@@ -393,11 +434,11 @@ export const en = {
       'The file that holds your lists is damaged, so changes are not saved. Everything is still here: move it before you close the app.',
     rescue: 'Move to a new file',
     rescuing: 'Moving your lists to a new file. Keep the app open.',
-    rescueFailed: (cause: string): string =>
+    rescueFailed: (cause: string) =>
       `Your lists could not be moved (${cause}). Keep the app open, check that the device has free space, and try again.`,
-    saveFailed: (cause: string): string =>
+    saveFailed: (cause: string) =>
       `Your latest changes are not saved yet (${cause}). Keep the app open: it keeps trying.`,
-    widgetFailed: (cause: string): string =>
+    widgetFailed: (cause: string) =>
       `The widget is not up to date (${cause}). Your lists are saved, and the app keeps trying.`,
     widgetFull:
       'This browser has no room left for the widget, so it cannot show your list. Your lists and ticks are kept.',
@@ -406,7 +447,7 @@ export const en = {
   lost: {
     crashed: 'Something went wrong',
     crashedAdvice: 'Your list is safe.',
-    cause: (cause: string): string => `Cause: ${cause}`,
+    cause: (cause: string) => `Cause: ${cause}`,
     noPage: 'This page does not exist.',
     home: 'Back to the list',
   },
@@ -418,7 +459,7 @@ export const en = {
       {
         heading: 'What you enter',
         paragraphs: [
-          'Chores for Two has no account and no server. What you enter is stored only on your device, and the app keeps it out of cloud backups. We cannot see it, and it is never given to advertisers.',
+          `${APP_NAME} has no account and no server. What you enter is stored only on your device, and the app keeps it out of cloud backups. We cannot see it, and it is never given to advertisers.`,
           'It leaves the device only when you share it yourself. Your widget and reminders show it to anyone who can see your screen.',
         ],
       },
@@ -457,4 +498,4 @@ export const en = {
     tracking: 'This lets Google choose ads to suit you. Your names and lists are never shared.',
     savePicture: 'This saves the picture of your recap to your photos.',
   },
-};
+});
