@@ -6,15 +6,20 @@ import everyday from './vitest.config.mjs';
 // Stryker runs tests in threads, which all have the time zone of their process.
 process.env.TZ = 'America/New_York';
 
-/** A mutant's run ends at its first failure, so the file that caught the last one goes first. */
+const lastCatch = new Map();
+
+/** A mutant's run ends at its first failure, so the files that caught its neighbours go first. */
 class LikeliestFirst extends BaseSequencer {
   async sort(files) {
     const { cache, config } = this.ctx;
-    const cost = ({ moduleId }) => {
+    for (const { moduleId } of files) {
       const last = cache.getFileTestResults(`:${path.relative(config.root, moduleId)}`);
-      return last?.failed ? -1 : (last?.duration ?? 0);
-    };
-    return files.toSorted((a, b) => cost(a) - cost(b));
+      if (last?.failed) lastCatch.set(moduleId, Date.now());
+    }
+    const caughtAt = ({ moduleId }) => lastCatch.get(moduleId) ?? 0;
+    return files.toSorted(
+      (a, b) => caughtAt(b) - caughtAt(a) || (a.moduleId < b.moduleId ? -1 : 1),
+    );
   }
 }
 
@@ -33,6 +38,9 @@ export default defineConfig({
     ],
     tagsFilter: ['!slow && !travels'],
     isolate: false,
+    runner: 'tests/support/bailing-runner.ts',
+    // The files that it leaves unloaded have no tests.
+    passWithNoTests: true,
     testTimeout: 120_000,
     sequence: { sequencer: LikeliestFirst },
   },
