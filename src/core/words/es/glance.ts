@@ -34,7 +34,7 @@ export const glance: GlanceCatalogue = ({ n, counted, plural }) => ({
     yearly: 'Cada año',
     mondayToFriday: 'Entre semana',
     onDays: (days) => days.join(', '),
-    inTurns: (rule) => `${rule} · por turnos`,
+    inTurns: (rule) => `${rule} · turnos`,
   },
   row: {
     overdue: 'atrasada',

@@ -31,7 +31,7 @@ export const glance: GlanceCatalogue = ({ n, counted, plural }) => ({
     yearly: 'Chaque année',
     mondayToFriday: 'En semaine',
     onDays: (days) => days.join(', '),
-    inTurns: (rule) => `${rule} · en alternance`,
+    inTurns: (rule) => `${rule} · alternée`,
   },
   row: {
     overdue: 'en retard',

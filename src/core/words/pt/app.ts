@@ -80,7 +80,7 @@ export const app: AppCatalogue = ({ n, counted, plural, region = 'BR' }) => ({
   },
   recap: {
     heading: 'Resumo',
-    span: (first, last) => `Últimos 7 dias · ${first} – ${last}`,
+    span: (first, last) => `7 dias · ${first} – ${last}`,
     partDay: (day, time) => `Primeira barra: ${day}, desde ${time}`,
     countFor: (label, count) => `${label}: ${n(count)}`,
     done: (count) => plural(count, DONE),

@@ -26,7 +26,7 @@ export const glance: GlanceCatalogue = ({ n, counted, plural }) => ({
     twelveHour: (clock, half) => `${clock} ${half}`,
   },
   rules: {
-    daily: (count) => (count === 1 ? 'Todos os dias' : `A cada ${n(count)} dias`),
+    daily: (count) => (count === 1 ? 'Diária' : `A cada ${n(count)} dias`),
     weekly: (count) => (count === 1 ? 'Semanal' : `A cada ${n(count)} semanas`),
     monthly: (count) => (count === 1 ? 'Mensal' : `A cada ${n(count)} meses`),
     yearly: 'Anual',
