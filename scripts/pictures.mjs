@@ -2,11 +2,24 @@
 import { chromium } from '@playwright/test';
 import { appOn } from '../tests/browser/app.ts';
 import { PALETTES } from '../src/core/palette.ts';
-import { at } from '../tests/support/home.ts';
-import { SAMPLE_TIME, sampleHome } from '../tests/support/sample.ts';
+import { household } from '../tests/support/household.ts';
 import { launchOptions } from './chromium.mjs';
 import { serveDist } from './serve.mjs';
 import { photographWidget, WIDGET_SIZES } from './widget-photo.mjs';
+
+// The household's first week is done, and so is the morning of bin day.
+const home = household();
+const tickDue = (wanted = /./) =>
+  home
+    .rows()
+    .filter(({ id, repeat, title }) => repeat && home.section(id) === 'toDo' && wanted.test(title))
+    .forEach(({ id }) => home.tick(id));
+for (let day = 10; day < 19; day++) {
+  home.goTo(`2027-01-${day} 20:00`);
+  tickDue();
+}
+home.goTo('2027-01-19 17:20').set({ widgetHintDismissed: true });
+tickDue(/cat|litter|lunch|worktops/);
 
 const server = await serveDist();
 const browser = await chromium.launch(launchOptions());
@@ -15,10 +28,11 @@ const page = await browser.newPage({
   viewport: { width: 390, height: 720 },
   deviceScaleFactor: 2,
   locale: 'en-US',
+  permissions: ['notifications'],
 });
 const app = appOn(page);
-await page.clock.setFixedTime(at(SAMPLE_TIME));
-await app.load(sampleHome().household);
+await page.clock.setFixedTime(home.now);
+await app.load(home.household);
 
 const list = await page.screenshot();
 await page.goto('/recap');
@@ -26,7 +40,7 @@ await app.button('Share text').waitFor();
 const recap = await page.screenshot();
 await page.emulateMedia({ colorScheme: 'dark' });
 await page.goto('/');
-await app.open('Dishes');
+await app.open('Wash up');
 const editor = await page.screenshot();
 const medium = await photographWidget(page, WIDGET_SIZES.medium);
 await page.emulateMedia({ colorScheme: 'light' });
