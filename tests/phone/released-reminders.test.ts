@@ -80,7 +80,10 @@ test("the iOS widget ends format 1's reminder, from format 1's snapshot", async 
   phone.kill();
   phone.notifications.pending.clear();
   phone.notifications.add(NOTIFICATION, { type: 0, timestamp: at('2027-01-06 18:20') });
-  extension.timeline[0].props.snapshot = readFileSync('tests/fixtures/format-1/snapshot.json', 'utf8');
+  extension.timeline[0].props.snapshot = readFileSync(
+    'tests/fixtures/format-1/snapshot.json',
+    'utf8',
+  );
   extension.press(JSON.stringify({ taskId: TASK, done: true, row: 0 }));
   expect(phone.notifications.times()).toEqual([at('2027-01-20 16:50')]);
 });
