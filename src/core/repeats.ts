@@ -1,6 +1,6 @@
 import { latestOf, plusDays } from './calendar';
 import type { Assignee, Chore, Day, Repeat } from './model';
-import { fittingDay, isEveryDay } from './schedule';
+import { countsFromTick, fittingDay, isEveryDay } from './schedule';
 
 export type Repeating<T extends Chore = Chore> = T & { repeat: Repeat; dueDate: Day };
 
@@ -33,12 +33,19 @@ export function withoutTick<T extends Chore>(chore: T): T {
   return { ...chore, dueDate, assignee, repeat: series, tick: null };
 }
 
+/** The first day on which a repeat can be due. A tick that stands has used up its own time. */
+function earliestDay({ tick, repeat }: Repeating, today: Day): Day {
+  if (!tick) return today;
+  const slot = countsFromTick(repeat.rule) ? null : tick.was?.slot;
+  return latestOf(today, plusDays(latestOf(tick.day, slot ?? tick.day), 1));
+}
+
 /** The chore less whatever was done to its dates under a clock that was ahead of `today`. */
 export function rewound<T extends Chore>(stored: T, today: Day): T {
   if (!repeats(stored) || stored.repeat.setOn <= today) return stored;
   const chore = stored.tick && stored.tick.day > today ? withoutTick(stored) : stored;
   const { rule, slot, setOn } = chore.repeat;
-  const first = fittingDay(rule, slot, today);
+  const first = fittingDay(rule, slot, earliestDay(chore, today));
   if (setOn <= today || chore.dueDate <= first) return chore;
   return onSlot({ ...chore, repeat: { ...chore.repeat, rest: null } }, first, today);
 }

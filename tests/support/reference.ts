@@ -29,7 +29,9 @@ export class Reference {
     let task = { ...this.tasks[id] };
     if (!task.rule || task.stamp <= today) return task;
     if (task.done?.day > today) task = this.unticked(task);
-    const first = search(task.rule, task.slot, today);
+    const used = [task.done?.day, !isCount(task) && task.done?.before?.slot].filter(Boolean);
+    const from = [today, ...used.map((day) => nextDay(day, 1))].sort().at(-1);
+    const first = search(task.rule, task.slot, from);
     if (task.stamp <= today || task.date <= first) return task;
     return { ...task, date: first, slot: first, who: task.whose, stamp: today, away: null };
   }
