@@ -29,7 +29,7 @@ function meaningOf(draft: Draft, task: Task): [SeriesEdit, TaskEdit] {
   const { whose, takeTurns, rule: _rule, movesLater, dueDate, ...fields } = draft;
   const rule = ruleIn(draft, task);
   if (!rule) {
-    const dated = dueDate === undefined ? fields : { ...fields, dueDate };
+    const dated = { ...fields, dueDate };
     return [{ rule }, whose ? { ...dated, assignee: whose } : dated];
   }
 
