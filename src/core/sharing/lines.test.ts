@@ -65,7 +65,7 @@ describe('a line is a heading', () => {
   });
 });
 
-test.each(['1.x\n2.x', 'A. Smith\nB. Jones', 'a.m. pills\nb.c. notes', '1 egg\n2 eggs'])(
+test.each(['1.x\n2.x', 'A. Smith\nB. Jones', 'a.m. pills\nb.c. notes', '1 egg\n2 eggs', ':) milk'])(
   '%j only looks numbered',
   (text) => expect(pasted(text)).toEqual(text.split('\n')),
 );
