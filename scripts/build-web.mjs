@@ -10,13 +10,15 @@ const env = { EXPO_UNSTABLE_LIVE_BINDINGS: '0' };
 expo(['export', '--platform', 'web', '--output-dir', 'dist'], { env });
 rmSync('dist/metadata.json');
 
-// The page's own script opens the household. The screens' script loads meanwhile, and not after.
-const screens = readdirSync(`dist/${SCRIPTS}`).find((file) => file.startsWith('screens-'));
-const page = readFileSync('dist/index.html', 'utf8');
-writeFileSync(
-  'dist/index.html',
-  page.replace('</body>', `<script src="/${SCRIPTS}/${screens}" defer></script>$&`),
-);
+// SQLite's worker starts with the page, but for the widget's, which has no database. The page's
+// own script then opens the household, and the screens' script loads meanwhile.
+const script = (name) =>
+  `/${SCRIPTS}/${readdirSync(`dist/${SCRIPTS}`).find((file) => file.startsWith(name))}`;
+const startWorker = `location.pathname.startsWith('/widget') || (sqliteWorker = new Worker('${script('worker-')}'))`;
+const page = readFileSync('dist/index.html', 'utf8')
+  .replace('<title>', `<script>${startWorker}</script>$&`)
+  .replace('</body>', `<script src="${script('screens-')}" defer></script>$&`);
+writeFileSync('dist/index.html', page);
 
 await generateSW({
   globDirectory: 'dist',
