@@ -128,3 +128,19 @@ test('a second list suggests chores only when asked, and a second tap takes one 
   await page.getByRole('button', { name: 'Dust', pressed: true }).click();
   await app.expectRows([]);
 });
+
+test('a quick reminder that cannot arrive says so, though the banner was dismissed', async ({
+  fresh: app,
+  page,
+  context,
+}) => {
+  await catchNotifications(context, 'denied');
+  await app.onboard();
+  for (const title of ['a', 'b']) {
+    await app.add(title);
+    for (const name of ['Tomorrow', 'Remind']) await chip(page, name).click();
+    await expect(page.getByRole('alert')).toContainText('Notifications are off');
+    await app.button('Dismiss').click();
+    await expect(page.getByRole('alert')).toBeHidden();
+  }
+});
