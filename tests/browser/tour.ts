@@ -44,12 +44,16 @@ export async function tour(app, visit, { long = false } = {}) {
   await button(list.sortedBy[home.household.settings.sortMode]).click();
   await stop('list-sort');
   await page.keyboard.press('Escape');
-  const menus = { more: list.moreFor('Dishes'), assign: list.assign('Dishes', '', '') };
-  for (const [menu, name] of Object.entries(menus)) {
-    await app.row('Dishes').getByRole('button', { name }).click();
-    await stop(`row-${menu}`);
-    await page.keyboard.press('Escape');
-  }
+  await app.row('Dishes').getByText('Dishes').click({ delay: 700 });
+  await page.getByRole('menu').waitFor();
+  await stop('row-more');
+  await page.keyboard.press('Escape');
+  await app
+    .row('Dishes')
+    .getByRole('button', { name: list.assign('Dishes', '', '') })
+    .click();
+  await stop('row-assign');
+  await page.keyboard.press('Escape');
   await app.entry.fill('x'.repeat(121));
   await app.entry.press('Enter');
   await stop('list-refused');

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
 import { useSurroundings } from '../shell/household';
+import { useTextScale } from '../theme/text-scale';
 import { GUTTER, RADIUS, themed } from '../theme/theme';
 import { AwayOffer } from './away-offer';
 import { DividerRow } from './divider-row';
@@ -39,6 +41,9 @@ const [HEADER, FOOTER] = [<AwayOffer />, <WidgetHint />];
 /** A screenful at once. Left alone, FlashList draws two rows, measures, and draws two more. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
+/** The least width, at the usual size of text, in which a row has room for its ⋯. */
+const NARROWEST = 240;
+
 const keyOf = ({ id }: ListItem): string => id;
 const typeOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
 
@@ -66,14 +71,19 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
   const reveal = useReveal(list, items, spotlight);
   const [menu, showMenu] = usePopupMenu();
   const actions = useRowActions(list, showMenu);
+  const isCramped = useWindowDimensions().width / useTextScale() < NARROWEST;
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
       isTask(item) ? (
-        <TaskRow task={item} isChosen={item.id === chosenId} {...{ surroundings, actions }} />
+        <TaskRow
+          task={item}
+          isChosen={item.id === chosenId}
+          {...{ isCramped, surroundings, actions }}
+        />
       ) : (
         <DividerRow divider={item} />
       ),
-    [surroundings, actions, chosenId],
+    [isCramped, surroundings, actions, chosenId],
   );
 
   return (

@@ -59,18 +59,20 @@ function Details({ view, reminds }: { view: RowView; reminds: boolean }): ReactN
 interface TaskRowProps {
   task: Task;
   isChosen: boolean;
+  /** The title needs all the room, so the steps are left to a long press and the editor. */
+  isCramped: boolean;
   surroundings: Surroundings;
   actions: RowActions;
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactNode {
-  const { task, isChosen, surroundings, actions } = props;
+  const { task, isChosen, isCramped, surroundings, actions } = props;
   const { names, now, locale } = surroundings;
   const styles = useStyles();
   const palette = usePalette();
   const assignButton = useRef<View>(null);
   const view = rowView(task, names, now, locale);
-  const hasSteps = !view.done && view.due !== null;
+  const hasSteps = !isCramped && !view.done && view.due !== null;
   const offerSteps = (): void => actions.offerSteps(task, assignButton.current);
 
   return (

@@ -7,12 +7,12 @@ import { Subheading } from '../parts/type';
 import { useEngine, useEngineState } from '../shell/context';
 import { useAct } from '../shell/notices';
 import { strings } from '../strings';
-import { GUTTER, TARGET } from '../theme/theme';
+import { useTextScale } from '../theme/text-scale';
+import { GUTTER, LARGE_TEXT, TARGET } from '../theme/theme';
 
 const words = strings.suggestions;
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '54%' },
   head: {
     minHeight: TARGET + 4,
     paddingLeft: GUTTER + 4,
@@ -42,7 +42,7 @@ export function SuggestedChores({ onAdded, onFinish }: SuggestedChoresProps): Re
   };
 
   return (
-    <View style={styles.panel}>
+    <View style={{ maxHeight: useTextScale() > LARGE_TEXT ? '42%' : '54%' }}>
       <View style={styles.head}>
         <Subheading style={styles.heading}>{words.heading}</Subheading>
         {rows.length > 0 && <Button label={words.done} onPress={onFinish} />}
