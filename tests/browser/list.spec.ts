@@ -274,3 +274,35 @@ test('a badge assigns from the row', async ({ app, page }) => {
   await page.getByRole('menuitemradio', { name: 'Kai' }).click();
   await expect(app.box('a')).toHaveAccessibleName('a, Kai');
 });
+
+test('a long list that changes behind another screen draws no more rows for it', async ({
+  fresh: app,
+  page,
+}) => {
+  await app.load(generatedHome({ tasks: 1000, seed: 1, now: at('2027-01-06 08:00') }).household);
+  await app.rows.first().getByRole('button').first().click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('A much longer title '.repeat(5));
+  await page.clock.fastForward('02:00');
+  await app.save();
+  await expect(app.rows.first()).toContainText('A much longer title');
+  expect(await app.rows.count()).toBeLessThan(40);
+  await expect
+    .poll(async () => {
+      const [first, second] = await Promise.all(
+        [0, 1].map((row) => app.rows.nth(row).boundingBox()),
+      );
+      return Math.round(second.y - first.y - first.height);
+    })
+    .toBe(0);
+});
+
+test('a list that starts behind another screen has its rows on going back', async ({
+  app,
+  page,
+}) => {
+  await app.add('a', 'b');
+  await page.goto('/settings');
+  await app.back();
+  await app.expectRows(['a', 'b']);
+  await expect(app.row('b')).toBeInViewport({ ratio: 0.98 });
+});
