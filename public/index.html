@@ -28,6 +28,55 @@
       #root {
         display: flex;
       }
+      /* Box, Words and Touch. These give way to any style that a screen sets. */
+      :where(.box, .words) {
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex-flow: column nowrap;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.words) {
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.words .words) {
+        display: inline;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: hidden;
+      }
+      :where(.touch) {
+        margin: 0;
+        padding: 0;
+        background: none;
+        touch-action: manipulation;
+      }
+      .touch:enabled {
+        cursor: pointer;
+      }
+      .touch:enabled:active {
+        opacity: 0.55;
+      }
+      .long-list {
+        position: relative;
+        flex: 1 1 0;
+        overflow: hidden auto;
+        overflow-anchor: none;
+        contain: strict;
+      }
       :lang(ja) body {
         word-break: auto-phrase;
       }
@@ -46,6 +95,9 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <!-- The browser is idle until the scripts arrive, so it finds its fonts now. -->
+      <div class="words" style="visibility: hidden">a<b>a</b></div>
+    </div>
   </body>
 </html>

@@ -11,29 +11,58 @@ export function compareText(a: string, b: string): number {
 export const byCreation: Comparer<Pick<Chore, 'createdAt' | 'seq'>> = (a, b) =>
   a.createdAt - b.createdAt || a.seq - b.seq;
 
-const BY_MODE: Record<SortMode, (a: Chore, b: Chore, today: Day) => number> = {
-  added: () => 0,
-  due: (a, b, today) =>
-    compareText(shownAs(a, today).dueDate ?? 'undated', shownAs(b, today).dueDate ?? 'undated') ||
-    compareText(a.dueTime ?? END_OF_DAY, b.dueTime ?? END_OF_DAY),
-  assignee: (a, b, today) =>
-    ASSIGNEES.indexOf(shownAs(a, today).assignee) - ASSIGNEES.indexOf(shownAs(b, today).assignee),
-};
+/** Where a chore stands in the list's order. */
+interface Place<T> {
+  chore: T;
+  section: number;
+  first: string;
+  time: string;
+}
+
+function placeOf<T extends Chore>(chore: T, chosen: SortMode, today: Day): Place<T> {
+  const section = sectionOf(chore, today);
+  const mode = section === 'comingUp' ? 'due' : chosen;
+  const { dueDate, assignee } = shownAs(chore, today);
+  const first = {
+    added: '',
+    due: dueDate ?? 'undated',
+    assignee: `${ASSIGNEES.indexOf(assignee)}`,
+  }[mode];
+  const time = mode === 'due' ? (chore.dueTime ?? END_OF_DAY) : '';
+  return { chore, section: SECTIONS.indexOf(section), first, time };
+}
+
+const byPlace: Comparer<Place<Chore>> = (a, b) =>
+  a.section - b.section ||
+  compareText(a.first, b.first) ||
+  compareText(a.time, b.time) ||
+  byCreation(a.chore, b.chore);
 
 /** The one order of screen, widget and share text: by section, then by the chosen sort. */
-export function listOrder(mode: SortMode, today: Day): Comparer<Chore> {
-  return (a, b) => {
-    const section = sectionOf(a, today);
-    return (
-      SECTIONS.indexOf(section) - SECTIONS.indexOf(sectionOf(b, today)) ||
-      BY_MODE[section === 'comingUp' ? 'due' : mode](a, b, today) ||
-      byCreation(a, b)
-    );
-  };
+export function inListOrder<T extends Chore>(
+  chores: readonly T[],
+  mode: SortMode,
+  today: Day,
+): T[] {
+  return chores
+    .map((chore) => placeOf(chore, mode, today))
+    .sort(byPlace)
+    .map(({ chore }) => chore);
+}
+
+/** Where a chore belongs among those that are in order. */
+export function indexInOrder(
+  ordered: readonly Chore[],
+  chore: Chore,
+  mode: SortMode,
+  today: Day,
+): number {
+  const place = placeOf(chore, mode, today);
+  return firstIndexWhere(ordered, (other) => byPlace(placeOf(other, mode, today), place) > 0);
 }
 
 /** The index of the first item that passes, in items where all that pass come last. */
-export function firstIndexWhere<T>(items: readonly T[], passes: (item: T) => boolean): number {
+function firstIndexWhere<T>(items: readonly T[], passes: (item: T) => boolean): number {
   let [low, high] = [0, items.length];
   while (low < high) {
     const middle = (low + high) >>> 1;

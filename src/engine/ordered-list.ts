@@ -1,6 +1,6 @@
 import { tasksOf, type Household, type Write } from '../core/household';
 import type { Day, Task } from '../core/model';
-import { firstIndexWhere, listOrder } from '../core/order';
+import { indexInOrder, inListOrder } from '../core/order';
 import { asOf } from '../core/repeats';
 
 /** Past this many changed rows, sorting afresh is quicker than moving each. */
@@ -13,13 +13,12 @@ export class OrderedList {
 
   update(household: Household, today: Day, writes: readonly Write[]): readonly Task[] {
     const { activeListId, sortMode } = household.settings;
-    const order = listOrder(sortMode, today);
     const key = `${activeListId} ${sortMode} ${today}`;
 
     if (key !== this.key || writes.length > MOST_MOVES) {
       this.key = key;
-      const tasks = tasksOf(household, activeListId);
-      return (this.rows = tasks.map((task) => asOf(task, today)).sort(order));
+      const tasks = tasksOf(household, activeListId).map((task) => asOf(task, today));
+      return (this.rows = inListOrder(tasks, sortMode, today));
     }
 
     for (const write of writes) {
@@ -27,8 +26,7 @@ export class OrderedList {
       const rows = this.rows.filter((row) => row.id !== write.id);
       if (write.row?.listId === activeListId) {
         const task = asOf(write.row, today);
-        const place = firstIndexWhere(rows, (row) => order(row, task) > 0);
-        rows.splice(place, 0, task);
+        rows.splice(indexInOrder(rows, task, sortMode, today), 0, task);
       }
       this.rows = rows;
     }

@@ -2,7 +2,7 @@ import { momentOf } from '../../src/core/calendar';
 import { decide } from '../../src/core/commands/decide';
 import { tasksOf, WritableHousehold } from '../../src/core/household';
 import { commandFor } from '../../src/core/draft';
-import { listOrder } from '../../src/core/order';
+import { inListOrder } from '../../src/core/order';
 import { plannedReminders } from '../../src/core/reminders/plan';
 import { asOf } from '../../src/core/repeats';
 import { sectionOf } from '../../src/core/sections';
@@ -79,6 +79,6 @@ export class Home {
 
   rows() {
     const tasks = tasksOf(this.household, this.listId).map((task) => asOf(task, this.today));
-    return tasks.sort(listOrder(this.household.settings.sortMode, this.today));
+    return inListOrder(tasks, this.household.settings.sortMode, this.today);
   }
 }

@@ -1,7 +1,7 @@
 import { plusDays } from '../calendar';
 import { dueLabel, formatDay, formatTime } from '../date-labels';
 import type { Chore, Day, Person } from '../model';
-import { listOrder } from '../order';
+import { inListOrder } from '../order';
 import { nameOf, peopleOf } from '../people';
 import { occurrences } from '../repeats';
 import { sectionOf, shownAs } from '../sections';
@@ -84,10 +84,10 @@ export function weekText(
 ): string | null {
   const { names, today, locale } = context;
   const last = plusDays(today, DAYS_AHEAD);
-  const items = rows
+  const theirs = rows
     .flatMap((row) => timesOf(row, today, last))
-    .filter(({ assignee }) => peopleOf(assignee).includes(person))
-    .sort(listOrder('due', today));
+    .filter(({ assignee }) => peopleOf(assignee).includes(person));
+  const items = inListOrder(theirs, 'due', today);
   if (items.length === 0) return null;
 
   // Never "Today": the message is read all week, and its answer comes back on another day.

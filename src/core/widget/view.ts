@@ -1,7 +1,7 @@
 import { momentOf } from '../calendar';
 import { APP_NAME } from '../identity';
 import type { Chore, Day, Instant, Locale } from '../model';
-import { listOrder } from '../order';
+import { inListOrder } from '../order';
 import { asOf } from '../repeats';
 import { withDone } from '../ticking';
 import { glanceWordsFor } from '../words/glance';
@@ -36,9 +36,8 @@ export function choresOn(snapshot: Snapshot, taps: readonly Tap[], day: Day): Ch
     const chore = chores.get(tap.taskId);
     if (chore) chores.set(tap.taskId, withDone(chore, tap) ?? chore);
   }
-  return [...chores.values()]
-    .map((chore) => asOf(chore, day))
-    .sort(listOrder(snapshot.sortMode, day));
+  const today = [...chores.values()].map((chore) => asOf(chore, day));
+  return inListOrder(today, snapshot.sortMode, day);
 }
 
 /** A widget with no list to show, which says why. */

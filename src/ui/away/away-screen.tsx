@@ -1,15 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { plusDays } from '../../core/calendar';
 import { dayLabel } from '../../core/date-labels';
 import type { Task } from '../../core/model';
-import { listOrder } from '../../core/order';
+import { inListOrder } from '../../core/order';
 import type { Repeating } from '../../core/repeats';
 import { repeatLabel } from '../../core/rule-label';
 import { canLapse } from '../../core/steps';
 import { DateField } from '../editor/date-field';
 import { Button } from '../parts/button';
+import { LongList } from '../parts/long-list';
 import { goBack, Page } from '../parts/page';
 import { Line, Section } from '../parts/section';
 import { useEngineState } from '../shell/context';
@@ -43,10 +43,10 @@ export function AwayScreen(): ReactNode {
   const isTooSoon = backOn <= now.day;
   // Those that would not rest come first, since they are what to think about before leaving.
   const due = useMemo(() => {
-    const order = listOrder('due', now.day);
-    return repeats
-      .filter(({ dueDate }) => !isTooSoon && dueDate < backOn)
-      .sort((a, b) => Number(canLapse(a)) - Number(canLapse(b)) || order(a, b));
+    const whileAway = repeats.filter(({ dueDate }) => !isTooSoon && dueDate < backOn);
+    return inListOrder(whileAway, 'due', now.day).sort(
+      (a, b) => Number(canLapse(a)) - Number(canLapse(b)),
+    );
   }, [repeats, backOn, isTooSoon, now.day]);
   const rests = (task: Task): boolean => choices[task.id] ?? canLapse(task);
   const taskIds = due.filter(rests).map(({ id }) => id);
@@ -91,12 +91,11 @@ export function AwayScreen(): ReactNode {
         </Line>
       </Section>
       <View style={styles.list}>
-        <FlashList
-          data={due}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.rows}
-          renderItem={({ item }) => (
+        <LongList
+          items={due}
+          idOf={({ id }) => id}
+          contentStyle={styles.rows}
+          draw={(item) => (
             <RestingRow
               id={item.id}
               title={item.title}

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useEffect, type ReactNode, type RefObject } from 'react';
+import { memo, startTransition, useEffect, type ReactNode, type RefObject } from 'react';
 import { View, type TextInput } from 'react-native';
 import { IconButton } from '../parts/button';
 import { Problem } from '../parts/type';
@@ -34,15 +34,19 @@ const useStyles = themed((palette) => ({
 interface EntryBarProps {
   input: RefObject<TextInput | null>;
   onAdded: OnAdded;
+  /** Hears whether the field holds any text. */
+  onTyping(isTyping: boolean): void;
   /** Enter was pressed on an empty field. */
   onNothingTyped(): void;
 }
 
 export const EntryBar = memo(function EntryBar(props: EntryBarProps): ReactNode {
-  const { input, onAdded, onNothingTyped } = props;
+  const { input, onAdded, onTyping, onNothingTyped } = props;
   const styles = useStyles();
   const palette = usePalette();
   const { text, problem, change, submit, review, inputProps } = useEntry(onAdded);
+  const hasText = text !== '';
+  useEffect(() => startTransition(() => onTyping(hasText)), [hasText, onTyping]);
 
   // The widget's "+" opens the list with this parameter.
   const { add } = useLocalSearchParams();
@@ -73,7 +77,7 @@ export const EntryBar = memo(function EntryBar(props: EntryBarProps): ReactNode 
           enterKeyHint="done"
           value={text}
           onChangeText={change}
-          onSubmit={text === '' ? onNothingTyped : submit}
+          onSubmit={hasText ? submit : onNothingTyped}
           style={[styles.input, problem !== null && styles.refused]}
         />
         <IconButton

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { APP_NAME } from '../../core/identity';
 import { Button } from '../parts/button';
@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
 export function ListScreen(): ReactNode {
   const [fingers, touchHandlers] = useFingerWatch();
   const entry = useRef<TextInput>(null);
+  const [isTyping, setTyping] = useState(false);
   const { spotlight, offer, onAdded, suggest, follow, withdraw, stopTyping } = useSettingUp();
   const isEmpty = useEngineState(({ rows }) => rows.length === 0);
   // A second list is as likely to be for shopping, so it suggests chores only when asked.
@@ -52,7 +53,7 @@ export function ListScreen(): ReactNode {
             {!isSuggesting && <Button label={strings.suggestions.show} onPress={() => suggest()} />}
           </Message>
         ) : (
-          <TaskList spotlight={spotlight} chosenId={chosen?.id} onDrag={stopTyping} />
+          <TaskList {...{ spotlight, isTyping }} chosenId={chosen?.id} onDrag={stopTyping} />
         )}
         <PermissionBanner />
         <LatestNotice isInList />
@@ -65,7 +66,12 @@ export function ListScreen(): ReactNode {
             onPicked={() => entry.current?.focus()}
           />
         )}
-        <EntryBar input={entry} onAdded={onAdded} onNothingTyped={stopTyping} />
+        <EntryBar
+          input={entry}
+          onAdded={onAdded}
+          onTyping={setTyping}
+          onNothingTyped={stopTyping}
+        />
         <AdSlot fingers={fingers} />
         <TickedQuestion />
       </View>

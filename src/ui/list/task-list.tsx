@@ -1,6 +1,8 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { bySection } from '../../core/order';
+import { LongList } from '../parts/long-list';
+import type { LongListHandle, Spotlight } from '../parts/long-list-props';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
 import { useSurroundings } from '../shell/household';
@@ -9,10 +11,8 @@ import { GUTTER, RADIUS, themed } from '../theme/theme';
 import { AwayOffer } from './away-offer';
 import { DividerRow } from './divider-row';
 import { isTask, listItems, type ListItem } from './list-items';
-import { DRAW_DISTANCE, RowCell } from './row-motion';
 import { SwipeArea } from './swipe-to-delete';
 import { TaskRow } from './task-row';
-import { useReveal, type Spotlight } from './use-reveal';
 import { useRowActions } from './use-row-actions';
 import { WidgetHint } from './widget-hint';
 
@@ -33,28 +33,24 @@ const useStyles = themed((palette) => ({
   },
 }));
 
-/** A row that is ticked must not take the list along as it sinks. */
-const STAYS_PUT = { disabled: true };
-
 const [HEADER, FOOTER] = [<AwayOffer />, <WidgetHint />];
-
-/** A screenful at once. Left alone, FlashList draws two rows, measures, and draws two more. */
-const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
 /** The least width, at the usual size of text, in which a row has room for its ⋯. */
 const NARROWEST = 240;
 
-const keyOf = ({ id }: ListItem): string => id;
-const typeOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
+const idOf = ({ id }: ListItem): string => id;
+const kindOf = (item: ListItem): string => (isTask(item) ? 'task' : item.id);
 
 interface TaskListProps {
   spotlight: Spotlight | null;
   /** The task that the quick choices are for. */
   chosenId: string | undefined;
+  /** A task is being typed. */
+  isTyping: boolean;
   onDrag(): void;
 }
 
-export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactNode {
+export function TaskList({ spotlight, chosenId, isTyping, onDrag }: TaskListProps): ReactNode {
   const styles = useStyles();
   const surroundings = useSurroundings();
   const today = surroundings.now.day;
@@ -65,15 +61,12 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
     [rows, today, settings, chosenId],
   );
 
-  const list = useRef<FlashListRef<ListItem>>(null);
-  // Another list takes over the rows that are drawn, which is quicker than making its own.
-  useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [settings.activeListId]);
-  const reveal = useReveal(list, items, spotlight);
+  const list = useRef<LongListHandle>(null);
   const [menu, showMenu] = usePopupMenu();
   const actions = useRowActions(list, showMenu);
   const isCramped = useWindowDimensions().width / useTextScale() < NARROWEST;
-  const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) =>
+  const draw = useCallback(
+    (item: ListItem) =>
       isTask(item) ? (
         <TaskRow
           task={item}
@@ -88,22 +81,14 @@ export function TaskList({ spotlight, chosenId, onDrag }: TaskListProps): ReactN
 
   return (
     <SwipeArea style={styles.list}>
-      <FlashList
+      <LongList
+        {...{ items, idOf, kindOf, draw, spotlight, onDrag }}
         ref={list}
-        data={items}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={renderItem}
-        CellRendererComponent={RowCell}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
-        maintainVisibleContentPosition={STAYS_PUT}
-        ListHeaderComponent={HEADER}
-        ListFooterComponent={FOOTER}
-        onCommitLayoutEffect={reveal}
-        onScrollBeginDrag={onDrag}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.rows}
+        subject={settings.activeListId}
+        expected={isTyping ? bySection(rows, today).toDo.length : undefined}
+        header={HEADER}
+        footer={FOOTER}
+        contentStyle={styles.rows}
       />
       {menu}
     </SwipeArea>

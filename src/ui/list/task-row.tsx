@@ -1,10 +1,11 @@
 import { memo, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import type { Task } from '../../core/model';
 import { assigneeLabel } from '../../core/people';
 import { rowView, type RowView } from '../../core/row-view';
 import { shownAs } from '../../core/sections';
 import { Badges } from '../parts/badges';
+import { Box } from '../parts/elements';
 import { Icon } from '../parts/icon';
 import { TickCircle } from '../parts/tick-circle';
 import { Touch } from '../parts/touch';
@@ -36,23 +37,23 @@ function Details({ view, reminds }: { view: RowView; reminds: boolean }): ReactN
   const styles = useStyles();
   const { muted, overdue } = usePalette();
   return (
-    <View style={styles.details}>
-      <View style={styles.detail}>
+    <Box style={styles.details}>
+      <Box style={styles.detail}>
         {view.overdue && <Icon name="alert" size={14} weight={2.2} color={overdue} />}
         <Type variant="caption" tone={view.overdue ? 'overdue' : 'muted'} style={styles.detailText}>
           {view.due}
         </Type>
         {reminds && <Icon name="bell" size={14} color={muted} />}
-      </View>
+      </Box>
       {view.rule && (
-        <View style={styles.detail}>
+        <Box style={styles.detail}>
           <Icon name="repeat" size={13} color={muted} />
           <Type variant="caption" tone="muted" style={styles.detailText}>
             {view.rule}
           </Type>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

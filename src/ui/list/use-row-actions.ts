@@ -1,18 +1,17 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { Task } from '../../core/model';
 import { stepsFor, type StepName } from '../../core/steps';
 import type { IconName } from '../parts/icon-paths';
+import type { LongListHandle } from '../parts/long-list-props';
 import type { MenuItem, ShowMenu } from '../parts/popup-menu';
 import { useDevice, useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';
 import { useStep } from '../shell/use-step';
 import { strings } from '../strings';
 import { assigneeItems } from './assignee-items';
-import { listItems, type ListItem } from './list-items';
-import { useRowMotion } from './row-motion';
+import { listItems } from './list-items';
 
 export interface RowActions {
   toggle(task: Task): void;
@@ -35,25 +34,24 @@ const STEP_ICONS: Record<StepName, IconName> = {
 
 /** One object for all rows and for the life of the list, so that no row renders on its account. */
 export function useRowActions(
-  list: RefObject<FlashListRef<ListItem> | null>,
+  list: RefObject<LongListHandle | null>,
   showMenu: ShowMenu,
 ): RowActions {
   const engine = useEngine();
   const { tickFeedback } = useDevice();
   const act = useAct();
   const takeStep = useStep();
-  const animateNextMove = useRowMotion(list);
 
   return useMemo((): RowActions => {
     /** The notice for a change that has just taken a row off the screen, or null if it has not. */
     const ifOutOfSight = (task: Task, notice: string): string | null => {
       const { rows, now, settings } = engine.state;
       const index = listItems(rows, now.day, settings).findIndex(({ id }) => id === task.id);
-      const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+      const { startIndex = 0, endIndex = 0 } = list.current?.inView() ?? {};
       return index >= startIndex && index <= endIndex ? null : notice;
     };
     const remove = (task: Task): void => {
-      animateNextMove();
+      list.current?.glideNext();
       act({ type: 'deleteTasks', taskIds: [task.id] }, () => strings.notices.deleted(task.title));
     };
 
@@ -61,7 +59,7 @@ export function useRowActions(
       toggle(task) {
         const say = task.tick ? strings.steps.notices.untick : strings.notices.ticked;
         tickFeedback();
-        animateNextMove();
+        list.current?.glideNext();
         act({ type: 'setDone', taskIds: [task.id], done: !task.tick }, () =>
           ifOutOfSight(task, say(task.title)),
         );
@@ -92,5 +90,5 @@ export function useRowActions(
       },
       remove,
     };
-  }, [act, animateNextMove, engine, list, showMenu, takeStep, tickFeedback]);
+  }, [act, engine, list, showMenu, takeStep, tickFeedback]);
 }

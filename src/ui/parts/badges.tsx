@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { badgeLook, type Palette } from '../../core/palette';
 import type { Badge } from '../../core/people';
+import { Box, Words } from './elements';
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', gap: 3 },
@@ -19,17 +20,17 @@ interface BadgesProps {
 /** Hidden from screen readers, which hear the names from whatever the badges stand beside. */
 export function Badges({ badges, size, palette, quiet }: BadgesProps): ReactNode {
   return (
-    <View style={styles.badges} aria-hidden>
+    <Box style={styles.badges} aria-hidden>
       {badges.map(({ person, initial }) => {
         const { fill, ink, radius, font } = badgeLook(person, size, palette, quiet);
         const shape = { width: size, height: size, lineHeight: size, borderRadius: radius };
         const paint = { backgroundColor: fill, color: ink, fontSize: font };
         return (
-          <Text key={person} allowFontScaling={false} style={[styles.badge, shape, paint]}>
+          <Words key={person} maxFontSizeMultiplier={1} style={[styles.badge, shape, paint]}>
             {initial}
-          </Text>
+          </Words>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -9,6 +9,7 @@ import { Type, type Tone } from './type';
 
 const useStyles = themed((palette) => ({
   button: {
+    position: 'relative',
     minHeight: TARGET + 4,
     minWidth: TARGET,
     paddingHorizontal: 16,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { TARGET, themed } from '../theme/theme';
+import { Box } from './elements';
 import { Touch } from './touch';
 import { Type } from './type';
 
@@ -39,7 +39,7 @@ export function Chip({ label, name, isOn, onPress }: ChipProps): ReactNode {
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isOn && styles.on]}>
+      <Box style={[styles.chip, isOn && styles.on]}>
         <Type
           variant="caption"
           style={styles.label}
@@ -48,7 +48,7 @@ export function Chip({ label, name, isOn, onPress }: ChipProps): ReactNode {
         >
           {label}
         </Type>
-      </View>
+      </Box>
     </Touch>
   );
 }

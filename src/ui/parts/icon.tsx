@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ICON_PATHS, type IconName } from './icon-paths';
 import { Path, Svg } from './svg';
 
@@ -11,7 +11,12 @@ interface IconProps {
   weight?: number;
 }
 
-export function Icon({ name, color, size = 22, weight = 1.9 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  color,
+  size = 22,
+  weight = 1.9,
+}: IconProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" fill="none" style={RIGID} aria-hidden>
       <Path
@@ -23,4 +28,4 @@ export function Icon({ name, color, size = 22, weight = 1.9 }: IconProps): React
       />
     </Svg>
   );
-}
+});

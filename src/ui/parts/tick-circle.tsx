@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { themed, usePalette } from '../theme/theme';
+import { Box } from './elements';
 import { Icon } from './icon';
 
 const useStyles = themed((palette) => ({
@@ -22,8 +22,8 @@ export function TickCircle({ isTicked, quiet }: { isTicked: boolean; quiet?: boo
   const styles = useStyles();
   const { accent, onAccent } = usePalette();
   return (
-    <View style={[styles.circle, isTicked && (quiet ? styles.quiet : styles.ticked)]}>
+    <Box style={[styles.circle, isTicked && (quiet ? styles.quiet : styles.ticked)]}>
       {isTicked && <Icon name="check" size={16} weight={3} color={quiet ? accent : onAccent} />}
-    </View>
+    </Box>
   );
 }

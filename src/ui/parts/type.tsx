@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { themed, TYPE } from '../theme/theme';
+import { Words, type WordsProps } from './elements';
 
 const variants = StyleSheet.create(TYPE);
 
@@ -15,18 +16,18 @@ const useTones = themed((palette) => ({
 
 export type Tone = keyof ReturnType<typeof useTones>;
 
-interface TypeProps extends TextProps {
+interface TypeProps extends WordsProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
 }
 
 export function Type({ variant = 'body', tone = 'ink', style, ...props }: TypeProps): ReactNode {
   const tones = useTones();
-  return <Text {...props} style={[variants[variant], tones[tone], style]} />;
+  return <Words {...props} style={[variants[variant], tones[tone], style]} />;
 }
 
 /** The small heading over a group. */
-export function Subheading(props: TextProps): ReactNode {
+export function Subheading(props: WordsProps): ReactNode {
   return <Type variant="captionStrong" tone="muted" role="heading" aria-level={2} {...props} />;
 }
 
@@ -36,7 +37,7 @@ export function Problem({
   style,
 }: {
   text: string | null;
-  style?: TextProps['style'];
+  style?: WordsProps['style'];
 }): ReactNode {
   if (!text) return null;
   return (

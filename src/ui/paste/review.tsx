@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -8,6 +7,7 @@ import type { ShareContext } from '../../core/sharing/line-details';
 import type { Outcome, Proposal } from '../../core/sharing/outcome';
 import type { Paste } from '../../core/sharing/paste';
 import { Button } from '../parts/button';
+import { LongList } from '../parts/long-list';
 import { Screen } from '../parts/page';
 import { Problem, Subheading, Type } from '../parts/type';
 import { strings } from '../strings';
@@ -108,12 +108,13 @@ export function Review({
       <SafeAreaProvider>
         <SafeAreaView style={styles.sheet}>
           <Screen>
-            <FlashList
-              data={rows}
-              getItemType={(item) => typeof item}
-              ListHeaderComponent={top}
-              contentContainerStyle={styles.lines}
-              renderItem={({ item }) =>
+            <LongList
+              items={rows}
+              idOf={(item) => (typeof item === 'string' ? item : `${item.index}`)}
+              kindOf={(item) => typeof item}
+              header={top}
+              contentStyle={styles.lines}
+              draw={(item) =>
                 typeof item === 'string' ? (
                   <Subheading style={styles.aside}>{item}</Subheading>
                 ) : (

@@ -1,0 +1,55 @@
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { cssOf } from './css.web';
+import { glide } from './glide.web';
+import type { LongListProps } from './long-list-props';
+import { useDrawnRows } from './use-drawn-rows.web';
+import { useReveal, type Scroller } from './use-reveal';
+
+function scrollerOf(list: HTMLElement): Scroller {
+  return {
+    row() {
+      const row = list.querySelector<HTMLElement>('[data-lit=true]');
+      return row ? { top: row.offsetTop, height: row.offsetHeight } : undefined;
+    },
+    view: () => ({ top: list.scrollTop, height: list.clientHeight }),
+    scrollTo: (top) => list.scrollTo({ top }),
+  };
+}
+
+/** The rows follow one another in the page, so one layout places them, and keys go through in order. */
+export function LongList<Item>(props: LongListProps<Item>): ReactNode {
+  const { items, draw, subject, spotlight, ref } = props;
+  const scroller = useRef<HTMLDivElement>(null);
+  const header = useRef<HTMLDivElement>(null);
+  const column = useRef<HTMLDivElement>(null);
+  const { rows, inView, top, height, measure } = useDrawnRows(props, scroller, header);
+  const reveal = useReveal(spotlight);
+  useImperativeHandle(ref, () => ({
+    inView: () => inView,
+    glideNext: () => glide(column.current as HTMLElement),
+  }));
+  useLayoutEffect(() => void scroller.current?.scrollTo({ top: 0 }), [subject]);
+  useLayoutEffect(() => reveal(scrollerOf(scroller.current as HTMLElement)));
+
+  return (
+    <div ref={scroller} className="long-list">
+      <div {...cssOf('box', props.contentStyle)}>
+        <div ref={header}>{props.header}</div>
+        <div ref={column} className="box" style={{ minHeight: height }}>
+          {rows.map(({ key, index, start }, place) => (
+            <div
+              key={key}
+              ref={measure}
+              data-index={index}
+              data-lit={key === spotlight?.id}
+              style={{ marginTop: start - (rows[place - 1]?.end ?? top) }}
+            >
+              {draw(items[index] as Item)}
+            </div>
+          ))}
+        </div>
+        {props.footer}
+      </div>
+    </div>
+  );
+}
