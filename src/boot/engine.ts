@@ -78,5 +78,5 @@ export function closeForRestart(): Promise<void> {
 widget.onQueued?.(() => ifOpen((engine) => engine.refresh()));
 // On the way out too: it is the last chance for a save that is waiting to be retried.
 AppState.addEventListener('change', (state) =>
-  ifOpen(state === 'active' ? wake : (engine) => engine.refresh()),
+  ifOpen(state === 'active' ? wake : (engine) => engine.leave()),
 );

@@ -96,10 +96,8 @@ export class Engine {
   readonly dispatch = (command: Command): Decision => {
     const decision = this.apply(command);
     if (decision.writes.length > 0) {
-      // A tab may close before the save ends, and must not leave its widget behind.
-      const isJournaled = this.storage.journal();
+      this.storage.journal();
       this.show(decision.writes);
-      if (isJournaled) void this.publish();
       void this.loop.run();
     }
     return decision;
@@ -115,6 +113,12 @@ export class Engine {
     this.remindersAreStale = true;
     this.show([]);
     return this.loop.run();
+  }
+
+  /** For when the app goes out of view. A tab may close before its save ends. */
+  leave(): Promise<void> {
+    if (this.storage.journal()) void this.publish();
+    return this.refresh();
   }
 
   /** Resolves when the loop has had its turn. Whether the save held is in `state.saveFailure`. */
@@ -209,9 +213,10 @@ export class Engine {
     const saving = failureOf(() => this.save());
     const isSaved = await this.report('saveFailure', saving);
     if (!isSaved) this.widget.forget();
-    // A snapshot acknowledges taps, so none goes out from here until they are on disk.
-    const isPublished = isSaved && (await this.report('widgetFailure', this.publish()));
+    // A snapshot acknowledges taps, so none goes out until they are in the file or the journal.
+    const isKept = isSaved || this.storage.journal();
+    const isPublished = isKept && (await this.report('widgetFailure', this.publish()));
     const isReconciled = await this.report('reminderFailure', this.reconcile());
-    return isDrained && isPublished && isReconciled;
+    return isDrained && isSaved && isPublished && isReconciled;
   }
 }

@@ -112,16 +112,27 @@ describe('with no further change, the app tries again', () => {
 });
 
 describe('the widget', () => {
-  test('has a change at once in a browser, where the journal holds it', async ({ rig }) => {
+  test('has a change at once when a browser, whose journal holds it, is left', async ({ rig }) => {
     addJournal(rig);
     const id = await (await rig.restart()).add('Dishes', { repeat: DAILY });
     rig.engine.dispatch({ type: 'setDone', taskIds: [id], done: true });
+    void rig.engine.leave();
     expect(rig.widget().titles).toEqual(['✓Dishes']);
+  });
+
+  test('has a change that only a browser’s journal holds', async ({ rig }) => {
+    addJournal(rig);
+    await rig.restart();
+    rig.failStatement(1);
+    await rig.add('milk');
+    expect(rig.engine.state.saveFailure).not.toBeNull();
+    expect(rig.widget().titles).toEqual(['milk']);
   });
 
   test('never shows a change that a phone has not saved', async ({ rig }) => {
     rig.failStatement(1);
     await rig.add('milk');
+    void rig.engine.leave();
     expect(rig.widget().titles).toEqual([]);
   });
 
