@@ -5,7 +5,7 @@ module.exports = (api) => {
     plugins: [
       // Turns imports from Paper's index into imports of the few components that we use.
       'react-native-paper/babel',
-      ...(isWeb ? ['./scripts/babel-web-parts.js'] : []),
+      ...(isWeb ? ['./scripts/babel-web-parts.js', './scripts/babel-shared-helpers.js'] : []),
     ],
   };
 };

@@ -5,8 +5,10 @@ export function parseJson<Schema extends v.GenericSchema>(
   schema: Schema,
   json: string | null | undefined,
 ): v.InferOutput<Schema> | null {
+  // Most starts find nothing, and a throw is slow.
+  if (!json) return null;
   try {
-    return v.parse(schema, JSON.parse(json ?? ''));
+    return v.parse(schema, JSON.parse(json));
   } catch {
     return null;
   }

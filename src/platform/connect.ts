@@ -1,7 +1,7 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { Connection, SqlRow } from '../engine/ports';
 
-/** Opens a database on phone and browser alike. It takes one query at a time. */
+/** The connection takes one query at a time. */
 export async function connect(name: string, directory?: string): Promise<Connection> {
   const db = await openDatabaseAsync(name, { useNewConnection: true }, directory);
   // A kept statement costs one trip to the database's thread, where a new one costs three.

@@ -1,2 +1,0 @@
-// The browser's second script starts here. See index.web.ts.
-import 'expo-router/entry';
