@@ -36,6 +36,7 @@ await generateSW({
       options: { cacheName: 'earlier-releases', matchOptions: { ignoreSearch: true } },
     },
   ],
+  dontCacheBustURLsMatching: /^(_expo|assets)\//,
   inlineWorkboxRuntime: true,
   sourcemap: false,
   // A new release takes over at once, and shows from the next load.
