@@ -6,9 +6,14 @@ export interface Spotlight {
   id: string;
 }
 
+/** The first and last of a run of rows. */
+export interface Places {
+  startIndex: number;
+  endIndex: number;
+}
+
 export interface LongListHandle {
-  /** The first and last of the places that are on screen. */
-  inView(): { startIndex: number; endIndex: number } | undefined;
+  inView(): Places | undefined;
   /** Lets the rows that the next change moves glide to their places. */
   glideNext(): void;
 }

@@ -1,4 +1,5 @@
-import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { cssOf } from './css.web';
 import { glide } from './glide.web';
 import type { LongListProps } from './long-list-props';
@@ -20,9 +21,9 @@ function scrollerOf(list: HTMLElement): Scroller {
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   const { items, draw, subject, spotlight, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
-  const header = useRef<HTMLDivElement>(null);
   const column = useRef<HTMLDivElement>(null);
-  const { rows, inView, top, height, measure } = useDrawnRows(props, scroller, header);
+  const [top, setTop] = useState(0);
+  const { rows, inView, height, measure } = useDrawnRows(props, scroller, top);
   const reveal = useReveal(spotlight);
   useImperativeHandle(ref, () => ({
     inView: () => inView,
@@ -34,7 +35,9 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   return (
     <div ref={scroller} className="long-list">
       <div {...cssOf('box', props.contentStyle)}>
-        <div ref={header}>{props.header}</div>
+        <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTop(layout.height)}>
+          {props.header}
+        </View>
         <div ref={column} className="box" style={{ minHeight: height }}>
           {rows.map(({ key, index, start }, place) => (
             <div

@@ -1,21 +1,9 @@
-import {
-  defaultRangeExtractor,
-  useVirtualizer,
-  type Range,
-  type VirtualItem,
-} from '@tanstack/react-virtual';
+import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
+import type { Range, VirtualItem } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
-import {
-  useCallback,
-  useDeferredValue,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-  useState,
-  type RefObject,
-} from 'react';
+import { useCallback, useDeferredValue, useMemo, useReducer, type RefObject } from 'react';
 import { flushSync } from 'react-dom';
-import type { LongListProps } from './long-list-props';
+import type { LongListProps, Places } from './long-list-props';
 
 /** Stands in for a row until it has been drawn and measured. */
 const USUAL_HEIGHT = 57;
@@ -24,50 +12,49 @@ const SPARE_ROWS = 4;
 interface DrawnRows {
   /** In order, with gaps where they are not neighbours. */
   rows: VirtualItem[];
-  inView: Pick<Range, 'startIndex' | 'endIndex'> | undefined;
-  /** Where the rows start in the scroller, and how far they would all reach. */
-  top: number;
+  inView: Places | undefined;
+  /** Of all the rows, drawn or not. */
   height: number;
   measure(row: HTMLElement | null): void;
 }
 
-/** The rows to draw: those on screen at once, and spare ones when the browser has a moment. */
+/** As many places as are in view, from another start. */
+function movedTo<View extends Places>(view: View, startIndex: number): View {
+  return { ...view, startIndex, endIndex: startIndex + view.endIndex - view.startIndex };
+}
+
+/**
+ * The rows to draw: those on screen at once, and spare ones when the browser has a moment. `top` is
+ * where the rows start in the scroller.
+ */
 export function useDrawnRows<Item>(
   { items, idOf, spotlight, expected }: LongListProps<Item>,
   scroller: RefObject<HTMLElement | null>,
-  header: RefObject<HTMLElement | null>,
+  top: number,
 ): DrawnRows {
-  const isFocused = useIsFocused();
-  const [top, setTop] = useState(0);
   const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const isNewlyLit = useDeferredValue(spotlight) !== spotlight;
   const lit = useMemo(
     () => (spotlight ? items.findIndex((item) => idOf(item) === spotlight.id) : -1),
     [idOf, items, spotlight],
   );
-  const rangeExtractor = useCallback(
-    (range: Range): number[] => {
-      const screenful = range.endIndex - range.startIndex;
-      const ahead =
-        expected === undefined
-          ? []
-          : defaultRangeExtractor({
-              ...range,
-              startIndex: expected - screenful,
-              endIndex: expected,
-            });
-      const indexes = new Set([...defaultRangeExtractor(range), ...ahead, lit]);
-      return [...indexes].filter((index) => index >= 0).sort((a, b) => a - b);
-    },
-    [expected, lit],
-  );
+  // A jump upwards leaves the old rows at once, or React would move each that the spotlight passed.
+  const toShow = <View extends Places>(view: View): View =>
+    isNewlyLit && lit >= 0 && lit < view.startIndex ? movedTo(view, lit) : view;
+
   const list = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller.current,
     getItemKey: useCallback((index: number) => idOf(items[index] as Item), [idOf, items]),
     estimateSize: () => USUAL_HEIGHT,
-    overscan: SPARE_ROWS,
-    rangeExtractor,
     scrollMargin: top,
+    overscan: SPARE_ROWS,
+    rangeExtractor(view: Range) {
+      const views = [toShow(view)];
+      if (expected) views.push(movedTo(view, expected - view.endIndex + view.startIndex));
+      const places = new Set([...views.flatMap(defaultRangeExtractor), lit]);
+      return [...places].filter((place) => place >= 0).sort((a, b) => a - b);
+    },
     // A scroll waits for React only if it would otherwise show a gap.
     useFlushSync: false,
     onChange({ range, elementsCache, options }, hasScrolled) {
@@ -75,24 +62,14 @@ export function useDrawnRows<Item>(
       if (edges.some((index) => !elementsCache.has(options.getItemKey(index)))) flushSync(redraw);
     },
     // Behind another screen, a browser measures everything as nothing.
-    useCachedMeasurements: !isFocused,
+    useCachedMeasurements: !useIsFocused(),
   });
-  useLayoutEffect(() => {
-    const observer = new ResizeObserver(
-      ([entry]) => entry?.contentRect.width && setTop(entry.contentRect.height),
-    );
-    observer.observe(header.current as HTMLElement);
-    return () => observer.disconnect();
-  }, [header]);
 
   const wanted = list.getVirtualItems();
-  const inView = list.range ?? undefined;
+  const inView = list.range ? toShow(list.range) : undefined;
   const ready = new Set(useDeferredValue(wanted, []).map(({ key }) => key));
-  const rows = wanted.filter(
-    ({ key, index }) =>
-      ready.has(key) ||
-      index === lit ||
-      (inView && index >= inView.startIndex && index <= inView.endIndex),
-  );
-  return { rows, inView, top, height: list.getTotalSize(), measure: list.measureElement };
+  const isUrgent = (index: number): boolean =>
+    index === lit || (!!inView && index >= inView.startIndex && index <= inView.endIndex);
+  const rows = wanted.filter(({ key, index }) => isUrgent(index) || ready.has(key));
+  return { rows, inView, height: list.getTotalSize(), measure: list.measureElement };
 }
