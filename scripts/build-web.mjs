@@ -3,6 +3,8 @@ import { generateSW } from 'workbox-build';
 import { expo } from './expo.mjs';
 
 const SCRIPTS = '_expo/static/js/web';
+/** What Metro builds, which has its hash in its name. */
+const HASHED = /\b(_expo|assets)\//;
 const ROUTES = ['away', 'lists', 'privacy', 'recap', 'settings', 'task', 'widget'];
 
 // With live bindings, Metro cannot put off a default import until its first use.
@@ -28,15 +30,16 @@ await generateSW({
   swDest: 'dist/sw.js',
   navigateFallback: '/index.html',
   importScripts: ['/notification-tap.js', '/earlier-releases.js'],
-  // What Metro builds has its hash in its name, so a file that is not precached is an earlier one.
+  // One of those that is not precached is from an earlier release.
   runtimeCaching: [
     {
-      urlPattern: /\/(_expo|assets)\//,
+      urlPattern: HASHED,
       handler: 'CacheFirst',
       options: { cacheName: 'earlier-releases', matchOptions: { ignoreSearch: true } },
     },
   ],
-  dontCacheBustURLsMatching: /^(_expo|assets)\//,
+  // Chromium compiles a script once, at install, but only if it is kept under its own address.
+  dontCacheBustURLsMatching: HASHED,
   inlineWorkboxRuntime: true,
   sourcemap: false,
   // A new release takes over at once, and shows from the next load.
