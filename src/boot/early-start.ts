@@ -3,8 +3,8 @@ import { openEngine } from './engine';
 
 /** Starts opening the household, and resolves once SQLite's worker can get on by itself. */
 export async function startEarly(): Promise<void> {
-  // The widget's page needs no database.
-  if (location.pathname.startsWith('/widget')) return;
+  // A page that needs the database has started its worker: see build-web.mjs.
+  if (!('sqliteWorker' in globalThis)) return;
   // A failure is shown by the screen that asks next.
   await Promise.race([connecting, openEngine().catch(() => undefined)]);
 }

@@ -43,6 +43,10 @@ export function dateOf(day: Day): Date {
   return new Date(instantOf(day, '12:00'));
 }
 
+export function dayOfMonth(day: Day): number {
+  return dateOf(day).getDate();
+}
+
 export function plusDays(day: Day, count: number): Day {
   return dayOf(addDays(dateOf(day), count));
 }

@@ -75,7 +75,3 @@ export function weekdayName(weekday: number, style: DateStyle, locale: Locale): 
 export function weekdaysInOrder(locale: Locale): number[] {
   return [0, 1, 2, 3, 4, 5, 6].map((offset) => (locale.firstWeekday + offset) % 7);
 }
-
-export function dayOfMonth(day: Day): number {
-  return dateOf(day).getDate();
-}

@@ -1,5 +1,4 @@
-import { latestOf } from './calendar';
-import { dayOfMonth } from './date-labels';
+import { dayOfMonth, latestOf } from './calendar';
 import { ruleIn, type Draft } from './draft';
 import type { Day, Locale, Rule, Task } from './model';
 import { isYearly } from './schedule';

@@ -1,4 +1,4 @@
-import { dateOf, plusDays } from './calendar';
+import { dateOf, dayOfMonth, plusDays } from './calendar';
 import type { Chore, Day, Locale, Rule } from './model';
 import { isEveryDay } from './schedule';
 import type { SeriesEdit } from './series-edit';
@@ -47,11 +47,11 @@ export function seriesFor(
 ): SeriesEdit {
   const [kind, every] = SUGGESTIONS[suggestion];
   const from = kind === 'daily' && every === 1 ? today : quietestDay(chores, today);
-  const date = dateOf(from);
+  const weekdays = [dateOf(from).getDay()];
   const rules: Record<Rule['kind'], Rule> = {
     daily: { kind: 'daily', every },
-    weekly: { kind: 'weekly', every, weekdays: [date.getDay()], weekStart: locale.firstWeekday },
-    monthly: { kind: 'monthly', every, dayOfMonth: date.getDate() },
+    weekly: { kind: 'weekly', every, weekdays, weekStart: locale.firstWeekday },
+    monthly: { kind: 'monthly', every, dayOfMonth: dayOfMonth(from) },
   };
   return { rule: rules[kind], from };
 }

@@ -1,7 +1,6 @@
 import { expect } from './fixtures';
 
-/** Lets a test stand between the page and SQLite's worker. */
-export const interceptWorker = (context) =>
+const interceptWorker = (context) =>
   context.addInitScript(() => {
     const send = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message) {
@@ -12,6 +11,12 @@ export const interceptWorker = (context) =>
         this.dispatchEvent(new MessageEvent('message', { data: { id: message.id, error: fault } }));
     };
   });
+
+/** Onboards with the test standing between the page and SQLite's worker. */
+export async function onboardWithFaults(app) {
+  await interceptWorker(app.page.context());
+  await app.onboard();
+}
 
 /** Answers the worker's messages, or those of one type, with this error. */
 export const setFault = (page, fault, faultType = '') =>

@@ -1,7 +1,7 @@
 import { dayOf } from '../calendar';
 import type { Chore, Day, Instant } from '../model';
 import { asOf, isOutstanding } from '../repeats';
-import type { HeldReminder, Occurrence, Reminder } from './reminder';
+import type { HeldReminder, TaskDay, Reminder } from './reminder';
 import { partsOf } from './summed';
 
 export interface ReminderChanges {
@@ -23,7 +23,7 @@ export function changesTo(
   reminders: readonly Reminder[],
   held: readonly HeldReminder[],
   now: Instant,
-  isToDo: (occurrence: Occurrence) => boolean,
+  isToDo: (occurrence: TaskDay) => boolean,
 ): ReminderChanges {
   const plan = new Map(reminders.map((reminder) => [reminder.id, reminder]));
 

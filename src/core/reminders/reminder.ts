@@ -4,8 +4,7 @@ import { shortestGap } from '../schedule';
 
 const MINUTES_A_DAY = 24 * 60;
 
-/** One day of one task. */
-export interface Occurrence {
+export interface TaskDay {
   taskId: string;
   day: Day;
 }
@@ -17,7 +16,7 @@ export interface Reminder {
   title: string;
   body: string;
   /** Null for a summed reminder, and for the closing notice, which asks the user to open the app. */
-  occurrence: Occurrence | null;
+  occurrence: TaskDay | null;
   /** Where it stands for several reminders of one minute that had no room: how many, and the first. */
   summed?: { count: number; parts: Reminder[] };
 }
@@ -28,7 +27,7 @@ export interface HeldReminder extends Reminder {
   state: 'pending' | 'stale' | 'shown';
 }
 
-export function reminderId({ taskId, day }: Occurrence): string {
+export function reminderId({ taskId, day }: TaskDay): string {
   return `${taskId}@${day}`;
 }
 

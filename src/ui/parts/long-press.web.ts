@@ -25,6 +25,10 @@ export function longPress(onLongPress: () => void): DOMAttributes<HTMLElement> {
     },
     onPointerUp: cancel,
     onPointerLeave: cancel,
+    // Or the finger would click whatever the press has brought under it.
+    onTouchEnd(event) {
+      if (hasFired && event.cancelable) event.preventDefault();
+    },
     onClickCapture(event) {
       // A key's click has no count, and follows no press.
       if (hasFired && event.detail > 0) event.stopPropagation();
