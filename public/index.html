@@ -77,6 +77,9 @@
         overflow-anchor: none;
         contain: strict;
       }
+      .long-list:focus-visible {
+        outline: none;
+      }
       :lang(ja) body {
         word-break: auto-phrase;
       }
@@ -95,9 +98,6 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root">
-      <!-- The browser is idle until the scripts arrive, so it finds its fonts now. -->
-      <div class="words" style="visibility: hidden">a<b>a</b></div>
-    </div>
+    <div id="root"></div>
   </body>
 </html>

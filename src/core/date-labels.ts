@@ -1,4 +1,4 @@
-import { dateOf, plusDays } from './calendar';
+import { plusDays } from './calendar';
 import { memoized } from './memoized';
 import type { Day, Locale, Time } from './model';
 import { glanceWordsFor } from './words/glance';

@@ -9,7 +9,7 @@ import { repeatLabel } from '../../core/rule-label';
 import { canLapse } from '../../core/steps';
 import { DateField } from '../editor/date-field';
 import { Button } from '../parts/button';
-import { LongList } from '../parts/long-list';
+import { LongList } from '../long-list/long-list';
 import { goBack, Page } from '../parts/page';
 import { Line, Section } from '../parts/section';
 import { useEngineState } from '../shell/context';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { bySection } from '../../core/order';
-import { LongList } from '../parts/long-list';
-import type { LongListHandle, Spotlight } from '../parts/long-list-props';
+import { LongList } from '../long-list/long-list';
+import type { LongListHandle, Spotlight } from '../long-list/props';
 import { usePopupMenu } from '../parts/popup-menu';
 import { useEngineState } from '../shell/context';
 import { useSurroundings } from '../shell/household';

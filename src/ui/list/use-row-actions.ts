@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import type { Task } from '../../core/model';
 import { stepsFor, type StepName } from '../../core/steps';
 import type { IconName } from '../parts/icon-paths';
-import type { LongListHandle } from '../parts/long-list-props';
+import type { LongListHandle } from '../long-list/props';
 import type { MenuItem, ShowMenu } from '../parts/popup-menu';
 import { useDevice, useEngine } from '../shell/context';
 import { useAct } from '../shell/notices';

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import type { Spotlight } from '../parts/long-list-props';
+import type { Spotlight } from '../long-list/props';
 import { useEngineState } from '../shell/context';
 import type { OnAdded } from './use-entry';
 

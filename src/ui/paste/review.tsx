@@ -7,7 +7,7 @@ import type { ShareContext } from '../../core/sharing/line-details';
 import type { Outcome, Proposal } from '../../core/sharing/outcome';
 import type { Paste } from '../../core/sharing/paste';
 import { Button } from '../parts/button';
-import { LongList } from '../parts/long-list';
+import { LongList } from '../long-list/long-list';
 import { Screen } from '../parts/page';
 import { Problem, Subheading, Type } from '../parts/type';
 import { strings } from '../strings';

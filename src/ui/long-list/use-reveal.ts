@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
-import type { Spotlight } from './long-list-props';
+import type { Spotlight } from './props';
 
 /** Rows are measured as they are drawn, and a notice may yet take room, so it takes a few goes. */
 const SETTLING_MS = 600;

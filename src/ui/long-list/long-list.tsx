@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
-import type { LongListProps } from './long-list-props';
+import type { LongListProps } from './props';
 import { RowCell, useRowMotion } from './row-motion';
 import { useReveal, type Scroller } from './use-reveal';
 

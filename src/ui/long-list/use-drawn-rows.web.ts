@@ -3,7 +3,7 @@ import type { Range, VirtualItem } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useReducer, type RefObject } from 'react';
 import { flushSync } from 'react-dom';
-import type { LongListProps, Places } from './long-list-props';
+import type { LongListProps, Places } from './props';
 
 /** Stands in for a row until it has been drawn and measured. */
 const USUAL_HEIGHT = 57;

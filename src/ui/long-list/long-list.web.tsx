@@ -1,8 +1,8 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { cssOf } from './css.web';
+import { cssOf } from '../parts/css.web';
 import { glide } from './glide.web';
-import type { LongListProps } from './long-list-props';
+import type { LongListProps } from './props';
 import { useDrawnRows } from './use-drawn-rows.web';
 import { useReveal, type Scroller } from './use-reveal';
 
@@ -17,7 +17,7 @@ function scrollerOf(list: HTMLElement): Scroller {
   };
 }
 
-/** The rows follow one another in the page, so one layout places them, and keys go through in order. */
+/** The rows follow one another in the page, so one layout places them, and Tab keeps their order. */
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   const { items, draw, subject, spotlight, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
@@ -33,7 +33,8 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   useLayoutEffect(() => reveal(scrollerOf(scroller.current as HTMLElement)));
 
   return (
-    <div ref={scroller} className="long-list">
+    // A dialog gives the focus to this, and not to its first row.
+    <div ref={scroller} className="long-list" tabIndex={-1}>
       <div {...cssOf('box', props.contentStyle)}>
         <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTop(layout.height)}>
           {props.header}
@@ -43,6 +44,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
             <div
               key={key}
               ref={measure}
+              className="box"
               data-index={index}
               data-lit={key === spotlight?.id}
               style={{ marginTop: start - (rows[place - 1]?.end ?? top) }}
