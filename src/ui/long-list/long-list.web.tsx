@@ -31,14 +31,16 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   }));
   useLayoutEffect(() => void scroller.current?.scrollTo({ top: 0 }), [subject]);
   useLayoutEffect(() => reveal(scrollerOf(scroller.current as HTMLElement)));
+  const findTop = (): void => {
+    // Behind another screen, it has no place.
+    if (column.current?.offsetParent) setTop(column.current.offsetTop);
+  };
 
   return (
     // A dialog gives the focus to this, and not to its first row.
     <div ref={scroller} className="long-list" tabIndex={-1}>
       <div {...cssOf('box', props.contentStyle)}>
-        <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setTop(layout.height)}>
-          {props.header}
-        </View>
+        <View onLayout={findTop}>{props.header}</View>
         <div ref={column} className="box" style={{ minHeight: height }}>
           {rows.map(({ key, index, start }, place) => (
             <div

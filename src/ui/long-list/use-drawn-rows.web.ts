@@ -68,8 +68,11 @@ export function useDrawnRows<Item>(
   const wanted = list.getVirtualItems();
   const inView = list.range ? toShow(list.range) : undefined;
   const ready = new Set(useDeferredValue(wanted, []).map(({ key }) => key));
-  const isUrgent = (index: number): boolean =>
-    index === lit || (!!inView && index >= inView.startIndex && index <= inView.endIndex);
-  const rows = wanted.filter(({ key, index }) => isUrgent(index) || ready.has(key));
+  const unready = wanted.filter(({ key }) => !ready.has(key));
+  // A scroll needs its few new rows soon, where a jump has enough to do without the spare ones.
+  const canWait = !list.isScrolling || unready.length > SPARE_ROWS;
+  const isSpare = ({ index }: VirtualItem): boolean =>
+    index !== lit && (!inView || index < inView.startIndex || index > inView.endIndex);
+  const rows = wanted.filter((row) => !(canWait && isSpare(row) && unready.includes(row)));
   return { rows, inView, height: list.getTotalSize(), measure: list.measureElement };
 }
