@@ -7,7 +7,8 @@ import type { LongListProps, Places } from './props';
 
 /** Stands in for a row until it has been drawn and measured. */
 const USUAL_HEIGHT = 57;
-const SPARE_ROWS = 4;
+/** More than a hard fling passes in the two frames that a scroll takes to be drawn. */
+const SPARE_ROWS = 5;
 
 interface DrawnRows {
   /** In order, with gaps where they are not neighbours. */
