@@ -3,9 +3,6 @@ import type { HeldReminder, Reminder } from '../core/reminders/reminder';
 import type { RemindersPort } from '../engine/ports';
 import { openTask } from './opened-task';
 
-/** Reminders are planned this much later than a change, so that it is drawn first. */
-const FRAME_MS = 20;
-
 const held = new Map<string, HeldReminder>();
 const shown = new Map<string, Notification>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -47,7 +44,7 @@ function fireWhatIsDue(): void {
 
 /** Reminders for as long as the page is open. */
 export const reminders: RemindersPort = {
-  held: () => new Promise((resolve) => setTimeout(() => resolve([...held.values()]), FRAME_MS)),
+  held: async () => [...held.values()],
   async schedule(reminder) {
     held.set(reminder.id, { ...reminder, state: 'pending' });
     fireWhatIsDue();
