@@ -26,7 +26,7 @@ export function Badges({ badges, size, palette, quiet }: BadgesProps): ReactNode
         const shape = { width: size, height: size, lineHeight: size, borderRadius: radius };
         const paint = { backgroundColor: fill, color: ink, fontSize: font };
         return (
-          <Words key={person} maxFontSizeMultiplier={1} style={[styles.badge, shape, paint]}>
+          <Words key={person} allowFontScaling={false} style={[styles.badge, shape, paint]}>
             {initial}
           </Words>
         );

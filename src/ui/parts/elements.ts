@@ -16,6 +16,7 @@ export interface WordsProps extends Pick<
   | 'aria-live'
   | 'numberOfLines'
   | 'selectable'
+  | 'allowFontScaling'
   | 'maxFontSizeMultiplier'
 > {
   'aria-level'?: number;

@@ -1,5 +1,5 @@
-// React Native for Web prepares each element for every prop that it might be given, which is most
-// of what a row costs. These take few props, and go straight to the page. See public/index.html.
+// React Native for Web prepares each element for every prop that it might be given, and a row
+// has a dozen. These take few props, and go straight to the page. See public/index.html.
 import type { ReactNode } from 'react';
 import { cssOf } from './css.web';
 import type { BoxProps, WordsProps } from './elements';
@@ -9,7 +9,8 @@ export function Box({ style, ...props }: BoxProps): ReactNode {
 }
 
 export function Words(given: WordsProps): ReactNode {
-  const { style, numberOfLines, selectable: _all, maxFontSizeMultiplier: _none, ...props } = given;
+  const { style, numberOfLines, ...rest } = given;
+  const { selectable: _s, allowFontScaling: _a, maxFontSizeMultiplier: _m, ...props } = rest;
   const css = numberOfLines
     ? cssOf('words clamped', [style, { WebkitLineClamp: numberOfLines }])
     : cssOf('words', style);

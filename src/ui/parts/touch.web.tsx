@@ -37,6 +37,7 @@ export function Touch(given: TouchProps): ReactNode {
       type="button"
       // Safari gives the focus only to a button that asks for it.
       tabIndex={0}
+      aria-disabled={props.disabled || undefined}
       {...props}
       {...cssOf('box touch', style)}
       {...(onLongPress && longPress(onLongPress))}
