@@ -6,7 +6,7 @@ export const WIDGET_SIZES = {
 
 /** Gives the widget on an open /widget page one size. It takes the window, less a margin of 16. */
 export async function sizeWidget(page, { width, height }) {
-  await page.addStyleTag({ content: 'h1 { display: none !important }' });
+  await page.addStyleTag({ content: '[role=heading] { display: none !important }' });
   await page.setViewportSize({ width: width + 32, height: height + 32 });
   await page.waitForFunction((wanted) => {
     const widget = globalThis.document.querySelector('[data-testid=widget]');
