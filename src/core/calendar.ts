@@ -47,6 +47,11 @@ export function dayOfMonth(day: Day): number {
   return dateOf(day).getDate();
 }
 
+/** Sunday is 0. */
+export function weekdayOf(day: Day): number {
+  return dateOf(day).getDay();
+}
+
 export function plusDays(day: Day, count: number): Day {
   return dayOf(addDays(dateOf(day), count));
 }

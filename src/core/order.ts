@@ -72,12 +72,18 @@ function firstIndexWhere<T>(items: readonly T[], passes: (item: T) => boolean): 
   return low;
 }
 
+/** The place where a section starts, or would start, among chores that are in order. */
+export function startOf(section: Section, ordered: readonly Chore[], today: Day): number {
+  const rank = SECTIONS.indexOf(section);
+  return firstIndexWhere(ordered, (chore) => SECTIONS.indexOf(sectionOf(chore, today)) >= rank);
+}
+
 export function bySection<T extends Chore>(
   ordered: readonly T[],
   today: Day,
 ): Record<Section, T[]> {
-  const comingUp = firstIndexWhere(ordered, (chore) => sectionOf(chore, today) !== 'toDo');
-  const done = firstIndexWhere(ordered, (chore) => sectionOf(chore, today) === 'done');
+  const comingUp = startOf('comingUp', ordered, today);
+  const done = startOf('done', ordered, today);
   return {
     toDo: ordered.slice(0, comingUp),
     comingUp: ordered.slice(comingUp, done),

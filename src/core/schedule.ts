@@ -7,7 +7,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { setDate } from 'date-fns/setDate';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import type { Day as Weekday } from 'date-fns';
-import { dateOf, dayOf, dayOfMonth } from './calendar';
+import { dateOf, dayOf, dayOfMonth, weekdayOf } from './calendar';
 import type { Day, Rule } from './model';
 
 /** The first day from `from` on that fits the rule. `beat` is any day that the rule falls on. */
@@ -86,8 +86,7 @@ export function shortestGap(rule: Rule): number {
 export function shiftedRule(rule: Rule, from: Day, to: Day): Rule {
   if (rule.kind === 'daily') return rule;
   if (rule.kind === 'monthly') return { ...rule, dayOfMonth: dayOfMonth(to) };
-  const shift = (weekday: number): number =>
-    (weekday + 7 + dateOf(to).getDay() - dateOf(from).getDay()) % 7;
+  const shift = (weekday: number): number => (weekday + 7 + weekdayOf(to) - weekdayOf(from)) % 7;
   // The week moves with its days, so that those which shared a week still do.
   return { ...rule, weekdays: rule.weekdays.map(shift).sort(), weekStart: shift(rule.weekStart) };
 }

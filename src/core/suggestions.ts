@@ -1,4 +1,4 @@
-import { dateOf, dayOfMonth, plusDays } from './calendar';
+import { dayOfMonth, plusDays, weekdayOf } from './calendar';
 import type { Chore, Day, Locale, Rule } from './model';
 import { isEveryDay } from './schedule';
 import type { SeriesEdit } from './series-edit';
@@ -47,7 +47,7 @@ export function seriesFor(
 ): SeriesEdit {
   const [kind, every] = SUGGESTIONS[suggestion];
   const from = kind === 'daily' && every === 1 ? today : quietestDay(chores, today);
-  const weekdays = [dateOf(from).getDay()];
+  const weekdays = [weekdayOf(from)];
   const rules: Record<Rule['kind'], Rule> = {
     daily: { kind: 'daily', every },
     weekly: { kind: 'weekly', every, weekdays, weekStart: locale.firstWeekday },

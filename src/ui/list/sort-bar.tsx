@@ -1,7 +1,7 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SORT_MODES } from '../../core/model';
-import { bySection } from '../../core/order';
+import { startOf } from '../../core/order';
 import { Touch } from '../parts/touch';
 import { Icon } from '../parts/icon';
 import { usePopupMenu } from '../parts/popup-menu';
@@ -28,8 +28,9 @@ const styles = StyleSheet.create({
 function Progress(): ReactNode {
   const isLarge = useTextScale() > LARGE_TEXT;
   const text = useEngineState(({ rows, now }) => {
-    const { toDo, done } = bySection(rows, now.day);
-    return rows.length > 0 ? words.progress(toDo.length, isLarge ? 0 : done.length) : '';
+    const open = startOf('comingUp', rows, now.day);
+    const done = rows.length - startOf('done', rows, now.day);
+    return rows.length > 0 ? words.progress(open, isLarge ? 0 : done) : '';
   });
   return (
     <Type variant="caption" tone="muted" style={styles.progress}>

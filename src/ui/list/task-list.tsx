@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { bySection } from '../../core/order';
+import { startOf } from '../../core/order';
 import { LongList } from '../long-list/long-list';
 import type { LongListHandle, Spotlight } from '../long-list/props';
 import { usePopupMenu } from '../parts/popup-menu';
@@ -85,7 +85,7 @@ export function TaskList({ spotlight, chosenId, isTyping, onDrag }: TaskListProp
         {...{ items, idOf, kindOf, draw, spotlight, onDrag }}
         ref={list}
         subject={settings.activeListId}
-        expected={isTyping ? bySection(rows, today).toDo.length : undefined}
+        expected={isTyping ? startOf('comingUp', rows, today) : undefined}
         header={HEADER}
         footer={FOOTER}
         contentStyle={styles.rows}

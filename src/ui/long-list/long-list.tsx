@@ -10,10 +10,10 @@ const STAYS_PUT = { disabled: true };
 /** A screenful at once. Left alone, FlashList draws two rows, measures, and draws two more. */
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 
-function scrollerOf<Item>(list: FlashListRef<Item>, indexOf: (id: string) => number): Scroller {
+function scrollerOf<Item>(list: FlashListRef<Item>): Scroller {
   return {
-    row(id) {
-      const row = list.getLayout(indexOf(id));
+    row(index) {
+      const row = list.getLayout(index);
       return row && { top: list.getFirstItemOffset() + row.y, height: row.height };
     },
     view: () => ({ top: list.getAbsoluteLastScrollOffset(), height: list.getWindowSize().height }),
@@ -23,7 +23,7 @@ function scrollerOf<Item>(list: FlashListRef<Item>, indexOf: (id: string) => num
 
 /** A list that draws only the rows near the screen, and measures each as it is drawn. */
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
-  const { items, idOf, draw, subject, spotlight, ref } = props;
+  const { items, idOf, draw, subject, ref } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const glideNext = useRowMotion(list);
   useImperativeHandle(
@@ -33,8 +33,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
   );
   // Another subject takes over the rows that are drawn, which is quicker than making its own.
   useLayoutEffect(() => list.current?.scrollToTop({ animated: false }), [subject]);
-  const reveal = useReveal(spotlight);
-  const indexOf = (id: string): number => items.findIndex((item) => idOf(item) === id);
+  const { reveal } = useReveal(props);
   const renderItem = useCallback<ListRenderItem<Item>>(({ item }) => draw(item), [draw]);
 
   return (
@@ -49,7 +48,7 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
       maintainVisibleContentPosition={STAYS_PUT}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
-      onCommitLayoutEffect={() => list.current && reveal(scrollerOf(list.current, indexOf))}
+      onCommitLayoutEffect={() => list.current && reveal(scrollerOf(list.current))}
       onScrollBeginDrag={props.onDrag}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.contentStyle}

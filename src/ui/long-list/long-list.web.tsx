@@ -8,8 +8,8 @@ import { useReveal, type Scroller } from './use-reveal';
 
 function scrollerOf(list: HTMLElement): Scroller {
   return {
-    row() {
-      const row = list.querySelector<HTMLElement>('[data-lit=true]');
+    row(index) {
+      const row = list.querySelector<HTMLElement>(`[data-index="${index}"]`);
       return row ? { top: row.offsetTop, height: row.offsetHeight } : undefined;
     },
     view: () => ({ top: list.scrollTop, height: list.clientHeight }),
@@ -19,12 +19,12 @@ function scrollerOf(list: HTMLElement): Scroller {
 
 /** The rows follow one another in the page, so one layout places them, and Tab keeps their order. */
 export function LongList<Item>(props: LongListProps<Item>): ReactNode {
-  const { items, draw, subject, spotlight, ref } = props;
+  const { items, draw, subject, ref } = props;
   const scroller = useRef<HTMLDivElement>(null);
   const column = useRef<HTMLDivElement>(null);
   const [top, setTop] = useState(0);
-  const { rows, inView, height, measure } = useDrawnRows(props, scroller, top);
-  const reveal = useReveal(spotlight);
+  const { lit, reveal } = useReveal(props);
+  const { rows, inView, height, measure } = useDrawnRows(props, { scroller, top, lit });
   useImperativeHandle(ref, () => ({
     inView: () => inView,
     glideNext: () => glide(column.current as HTMLElement),
@@ -48,7 +48,6 @@ export function LongList<Item>(props: LongListProps<Item>): ReactNode {
               ref={measure}
               className="box"
               data-index={index}
-              data-lit={key === spotlight?.id}
               style={{ marginTop: start - (rows[place - 1]?.end ?? top) }}
             >
               {draw(items[index] as Item)}

@@ -1,7 +1,7 @@
 import { defaultRangeExtractor, useVirtualizer } from '@tanstack/react-virtual';
 import type { Range, VirtualItem } from '@tanstack/react-virtual';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useReducer, type RefObject } from 'react';
+import { useCallback, useDeferredValue, useReducer, type RefObject } from 'react';
 import { flushSync } from 'react-dom';
 import type { LongListProps, Places } from './props';
 
@@ -24,21 +24,21 @@ function movedTo<View extends Places>(view: View, startIndex: number): View {
   return { ...view, startIndex, endIndex: startIndex + view.endIndex - view.startIndex };
 }
 
-/**
- * The rows to draw: those on screen at once, and spare ones when the browser has a moment. `top` is
- * where the rows start in the scroller.
- */
+interface Setting {
+  scroller: RefObject<HTMLElement | null>;
+  /** Where the rows start in the scroller. */
+  top: number;
+  /** The spotlight's place, or -1. */
+  lit: number;
+}
+
+/** The rows to draw: those on screen at once, and spare ones when the browser has a moment. */
 export function useDrawnRows<Item>(
   { items, idOf, spotlight, expected }: LongListProps<Item>,
-  scroller: RefObject<HTMLElement | null>,
-  top: number,
+  { scroller, top, lit }: Setting,
 ): DrawnRows {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const isNewlyLit = useDeferredValue(spotlight) !== spotlight;
-  const lit = useMemo(
-    () => (spotlight ? items.findIndex((item) => idOf(item) === spotlight.id) : -1),
-    [idOf, items, spotlight],
-  );
   // A jump upwards leaves the old rows at once, or React would move each that the spotlight passed.
   const toShow = <View extends Places>(view: View): View =>
     isNewlyLit && lit >= 0 && lit < view.startIndex ? movedTo(view, lit) : view;

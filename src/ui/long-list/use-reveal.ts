@@ -1,5 +1,5 @@
-import { useLayoutEffect, useRef } from 'react';
-import type { Spotlight } from './props';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import type { LongListProps } from './props';
 
 /** Rows are measured as they are drawn, and a notice may yet take room, so it takes a few goes. */
 const SETTLING_MS = 600;
@@ -11,21 +11,32 @@ export interface Span {
 }
 
 export interface Scroller {
-  row(id: string): Span | undefined;
+  row(index: number): Span | undefined;
   view(): Span;
   scrollTo(top: number): void;
 }
 
-/** Gives a function to call after each layout, which scrolls to the spotlight while it is new. */
-export function useReveal(spotlight: Spotlight | null | undefined): (list: Scroller) => void {
+interface Reveal {
+  /** The spotlight's place in the list, or -1. */
+  lit: number;
+  /** To be called after each layout. It scrolls to the spotlight while that is new. */
+  reveal(list: Scroller): void;
+}
+
+export function useReveal<Item>({ items, idOf, spotlight }: LongListProps<Item>): Reveal {
+  const lit = useMemo(
+    () => (spotlight ? items.findIndex((item) => idOf(item) === spotlight.id) : -1),
+    [idOf, items, spotlight],
+  );
   const until = useRef(0);
   useLayoutEffect(() => void (until.current = performance.now() + SETTLING_MS), [spotlight]);
 
-  return (list) => {
-    const row = spotlight && performance.now() < until.current && list.row(spotlight.id);
+  const reveal = (list: Scroller): void => {
+    const row = lit >= 0 && performance.now() < until.current && list.row(lit);
     if (!row) return;
     const view = list.view();
     const top = Math.min(row.top, Math.max(view.top, row.top + row.height - view.height));
     if (Math.abs(top - view.top) >= 1) list.scrollTo(top);
   };
+  return { lit, reveal };
 }

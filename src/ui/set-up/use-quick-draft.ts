@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { dateOf } from '../../core/calendar';
+import { weekdayOf } from '../../core/calendar';
 import { commandFor, type Draft } from '../../core/draft';
 import { startDrafting, withChange, withKind, type Drafting, type Kind } from '../../core/drafting';
 import type { Rule, Task } from '../../core/model';
@@ -23,7 +23,7 @@ export function useQuickDraft(added: Task, onSaved: () => void): QuickDraft {
     // Until its weekdays are chosen, a weekly repeat falls on the day that it starts.
     const lacksWeekdays = rule?.kind === 'weekly' && rule.weekdays.length === 0;
     const whole: Rule | null | undefined = lacksWeekdays
-      ? { ...rule, weekdays: [dateOf(from).getDay()] }
+      ? { ...rule, weekdays: [weekdayOf(from)] }
       : rule;
     setDrafting(next);
     act(commandFor(added, { ...next.draft, rule: whole, dueDate: rule ? from : dueDate }, now.day));
