@@ -5,13 +5,15 @@ async function fingerOn(locator) {
   const devtools = await locator.page().context().newCDPSession(locator.page());
   await locator.hover();
   const { x, y, width, height } = await locator.boundingBox();
-  const send = (type, across = 0) =>
-    devtools.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: type === 'touchEnd' ? [] : [{ x: x + width / 2 + across, y: y + height / 2 }],
-    });
-  await send('touchStart');
-  return { slide: (across) => send('touchMove', across), lift: () => send('touchEnd') };
+  const point = (across) => ({ x: x + width / 2 + across, y: y + height / 2 });
+  const send = (type, ...touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await send('touchStart', point(0));
+  return {
+    slide: (across) => send('touchMove', point(across)),
+    lift: () => send('touchEnd'),
+    interrupt: () => send('touchCancel'),
+  };
 }
 
 test.use({ hasTouch: true });
@@ -49,6 +51,25 @@ test('a slow swipe of a finger deletes, and opens nothing', async ({ app, page }
   await finger.lift();
   await app.expectRows(['eggs']);
   await expect(page.getByRole('menu')).toBeHidden();
+});
+
+test('a swipe that is short or interrupted puts the row back, and opens nothing', async ({
+  app,
+}) => {
+  await app.add('milk', 'eggs');
+  const title = app.row('milk').getByText('milk');
+  const left = async () => Math.round((await title.boundingBox()).x);
+  const atRest = await left();
+  const finger = await fingerOn(title);
+  for (const across of [20, 80, 140]) await finger.slide(across);
+  await expect.poll(left).toBe(atRest + 140);
+  await finger.interrupt();
+  await expect.poll(left).toBe(atRest);
+
+  await app.swipe('milk', 50);
+  await expect.poll(left).toBe(atRest);
+  await app.box('eggs').tap();
+  await app.expectRows(['milk', '✓eggs']);
 });
 
 test('a key that is held ticks once', async ({ app, page }) => {
