@@ -1,6 +1,6 @@
-import { openEarly } from './src/boot/engine';
+import { openEngine, wake } from './src/boot/engine';
 import { startPhone } from './src/boot/phone';
 
 startPhone();
-// After a change of zone nothing else may ask.
-openEarly();
+// After a change of zone nothing else may ask. A failure is shown when the app is opened.
+openEngine().then(wake, () => undefined);

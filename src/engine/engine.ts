@@ -55,11 +55,10 @@ export class Engine {
   private remindersAreStale = true;
   private current: EngineState;
 
-  /** Resolves with the widget's waiting taps applied. Saving them follows: see `settled`. */
+  /** Resolves with the widget's waiting taps applied. Saving them is left to `refresh`. */
   static async open(ports: Ports): Promise<Engine> {
     const engine = new Engine(await Storage.open(ports.database, ports.now()), ports);
     await failureOf(() => engine.drainTaps());
-    void engine.loop.run();
     return engine;
   }
 

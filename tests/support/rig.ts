@@ -53,7 +53,7 @@ export class Rig {
 
   async open() {
     this.engine = await Engine.open(this.ports);
-    await this.engine.settled();
+    await this.engine.refresh();
     return this;
   }
 

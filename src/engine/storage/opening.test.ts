@@ -96,7 +96,6 @@ describe('the events of the recap', () => {
 
   test('need no reading when the clock goes back by a day', async ({ rig }) => {
     const total = await openedAt(rig, '2027-01-14 08:00');
-    await rig.engine.settled();
     rig.before.sql = vi.fn();
     rig.now = at('2027-01-13 08:00');
     await rig.engine.refresh();

@@ -25,7 +25,13 @@ function Screens(): ReactNode {
 /** The app proper, once its database is open. */
 export function Home(): ReactNode {
   const isOnboarded = useEngineState((state) => state.settings.onboarded);
-  useEachMinute(useEngine().moveClock);
+  const engine = useEngine();
+  useEachMinute(engine.moveClock);
+  useEffect(() => {
+    // The first frame need not wait for the widget and the reminders.
+    const timer = setTimeout(() => void engine.refresh());
+    return () => clearTimeout(timer);
+  }, [engine]);
   return (
     <View style={styles.row}>
       <View style={styles.app}>
