@@ -17,8 +17,10 @@ rmSync('dist/metadata.json');
 const script = (name) =>
   `/${SCRIPTS}/${readdirSync(`dist/${SCRIPTS}`).find((file) => file.startsWith(name))}`;
 const startWorker = `location.pathname.startsWith('/widget') || (sqliteWorker = new Worker('${script('worker-')}'))`;
+// The first use of Intl loads its data for the whole process, so a spare thread goes first.
+const loadIntl = `new Worker('data:,new Intl.DateTimeFormat().format();new Intl.NumberFormat();close()')`;
 const page = readFileSync('dist/index.html', 'utf8')
-  .replace('<title>', `<script>${startWorker}</script>$&`)
+  .replace('<title>', `<script>${startWorker};${loadIntl}</script>$&`)
   .replace('</body>', `<script src="${script('screens-')}" defer></script>$&`);
 writeFileSync('dist/index.html', page);
 

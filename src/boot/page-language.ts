@@ -1,16 +1,14 @@
 // Installs the loader behind import().
 import 'expo';
 import { fetchCatalogue } from '../core/words/app-catalogues.web';
-import { wordsFor } from '../core/words/catalogue';
 import { languageOf } from '../core/words/languages';
-import { readLocale } from '../platform/locale';
+import { readTag } from '../platform/locale';
 
 /** Resolves once the browser's words can be looked up. Where they will not download, English does. */
 export async function loadLanguage(): Promise<void> {
-  const language = languageOf(readLocale().tag);
+  const language = languageOf(readTag());
   document.documentElement.lang = await fetchCatalogue(language).then(
     () => language,
     () => 'en',
   );
-  document.title = wordsFor(readLocale()).pageTitle;
 }

@@ -20,16 +20,9 @@ async function markOf(file: number, create: boolean): Promise<unknown> {
   return (await navigator.storage.getDirectory()).getFileHandle(`chores-${file}.whole`, { create });
 }
 
-let onConnect: () => void;
-/** Resolves as SQLite's worker is started. */
-export const connecting = new Promise<void>((resolve) => (onConnect = resolve));
-
 // The marks are not in localStorage, which can be full, and which a crash can set back.
 const files = new DatabaseFiles({
-  connect(file) {
-    onConnect();
-    return connect(nameOf(file));
-  },
+  connect: (file) => connect(nameOf(file)),
   remove: (file) => deleteDatabaseAsync(nameOf(file)),
   isMarked: (file) =>
     markOf(file, false).then(

@@ -2,7 +2,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import type { Locale } from '../core/model';
 import { chosenTag } from '../core/words/languages';
 
-const readTag = (): string => chosenTag(getLocales().map(({ languageTag }) => languageTag));
+export const readTag = (): string => chosenTag(getLocales().map(({ languageTag }) => languageTag));
 
 const zoneAndLanguage = (): string => `${getCalendars()[0].timeZone} ${readTag()}`;
 const atStart = zoneAndLanguage();

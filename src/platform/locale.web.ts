@@ -5,13 +5,16 @@ interface WeekAware {
   getWeekInfo?(): { firstDay: number };
 }
 
+// Read once: a page that is closing can report another language. Some systems report a tag with a
+// suffix, such as en-US@posix, which Intl refuses.
+const tag = chosenTag(navigator.languages.map((language) => language.replace(/@.*/, '')));
+
+export const readTag = (): string => tag;
+
 let known: Locale | undefined;
 
-/** Read once: a page that is closing can report another language. */
 export function readLocale(): Locale {
   if (known) return known;
-  // Some systems report a tag with a suffix, such as en-US@posix, which Intl refuses.
-  const tag = chosenTag(navigator.languages.map((language) => language.replace(/@.*/, '')));
   const { hour12 } = new Intl.DateTimeFormat(tag, { hour: 'numeric' }).resolvedOptions();
   // Firefox does not know the first day of the week.
   const firstDay = (new Intl.Locale(tag) as WeekAware).getWeekInfo?.().firstDay ?? 1;

@@ -1,5 +1,5 @@
 import { wordsFor } from '../core/words/catalogue';
-import { readLocale } from '../platform/locale';
+import { readTag } from '../platform/locale';
 
 /** The screens keep the language that the runtime started in. A new one takes a new runtime. */
-export const strings = wordsFor(readLocale());
+export const strings = wordsFor({ tag: readTag() });

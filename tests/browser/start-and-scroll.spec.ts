@@ -6,9 +6,10 @@ const longList = () => generatedHome({ tasks: 200, seed: 1, now: +new Date(2027,
 
 test('SQLite’s worker starts before the screens’ script has arrived', async ({ page }) => {
   await page.route('**/screens-*.js', () => {});
-  const started = page.waitForEvent('worker');
   await page.goto('/', { waitUntil: 'commit' });
-  expect((await started).url()).toContain('/worker-');
+  await expect
+    .poll(() => page.workers().map((worker) => worker.url()))
+    .toContainEqual(expect.stringContaining('/worker-'));
 });
 
 test('another list starts at its top, however far the last was scrolled', async ({
