@@ -70,6 +70,14 @@
       .touch:enabled:active {
         opacity: 0.55;
       }
+      .screen {
+        position: relative;
+        flex: 1 1 0;
+        contain: strict;
+      }
+      .screen[hidden] {
+        display: none;
+      }
       .long-list {
         position: relative;
         flex: 1 1 0;

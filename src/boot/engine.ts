@@ -26,7 +26,7 @@ const PORTS: Ports = {
   widget,
   reminders,
   now: () => Date.now(),
-  newId: randomUUID,
+  newId: () => randomUUID(),
   locale: readLocale,
 };
 

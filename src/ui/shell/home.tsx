@@ -1,25 +1,24 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
-import { usePalette } from '../theme/theme';
 import { WidgetAside } from '../widget/widget-aside';
 import { useDevice, useEngine, useEngineState } from './context';
 import { FailureBanner } from './failure-banner';
 import { NoticeProvider } from './notices';
 import { NotificationAccessProvider } from './notification-access';
+import { ScreenStack } from './screen-stack';
 import { useEachMinute } from './use-each-minute';
 
 const styles = StyleSheet.create({ row: { flex: 1, flexDirection: 'row' }, app: { flex: 1 } });
 
 function Screens(): ReactNode {
   const { notifications } = useDevice();
-  const contentStyle = { backgroundColor: usePalette().ground };
   useEffect(
     () => notifications.onOpenTask((id) => router.push({ pathname: '/task', params: { id } })),
     [notifications],
   );
-  return <Stack screenOptions={{ headerShown: false, contentStyle, freezeOnBlur: true }} />;
+  return <ScreenStack />;
 }
 
 /** The app proper, once its database is open. */
