@@ -3,6 +3,7 @@ import { Fragment, useCallback, useState, type ReactNode } from 'react';
 import { Platform, View, type Role } from 'react-native';
 import { Menu } from 'react-native-paper';
 import { Touch } from './touch';
+import { PaperTheme } from '../theme/paper-theme';
 import { RADIUS, TARGET, themed, usePalette } from '../theme/theme';
 import { Icon } from './icon';
 import type { IconName } from './icon-paths';
@@ -49,38 +50,42 @@ function PopupMenu({ label, items, anchor, onClose }: OpenMenu & { onClose(): vo
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Menu visible anchor={anchor} onDismiss={onClose} contentStyle={styles.sheet}>
-      <View role="menu" aria-label={label} style={styles.items}>
-        {items.map((item, index) => (
-          <Fragment key={index}>
-            {item.heading && (
-              <Type
-                variant="captionStrong"
-                tone="muted"
-                aria-hidden
-                style={[styles.heading, index > 0 && styles.startsGroup]}
+    <PaperTheme>
+      <Menu visible anchor={anchor} onDismiss={onClose} contentStyle={styles.sheet}>
+        <View role="menu" aria-label={label} style={styles.items}>
+          {items.map((item, index) => (
+            <Fragment key={index}>
+              {item.heading && (
+                <Type
+                  variant="captionStrong"
+                  tone="muted"
+                  aria-hidden
+                  style={[styles.heading, index > 0 && styles.startsGroup]}
+                >
+                  {item.heading}
+                </Type>
+              )}
+              <Touch
+                aria-label={item.name}
+                role={item.checked === undefined ? 'menuitem' : CHOICE_ROLE}
+                aria-checked={item.checked}
+                style={[styles.item, item.startsGroup && styles.startsGroup]}
+                onPress={() => {
+                  onClose();
+                  item.onPress();
+                }}
               >
-                {item.heading}
-              </Type>
-            )}
-            <Touch
-              aria-label={item.name}
-              role={item.checked === undefined ? 'menuitem' : CHOICE_ROLE}
-              aria-checked={item.checked}
-              style={[styles.item, item.startsGroup && styles.startsGroup]}
-              onPress={() => {
-                onClose();
-                item.onPress();
-              }}
-            >
-              {item.icon && <Icon name={item.icon} color={palette.muted} size={20} />}
-              <Type style={styles.label}>{item.label}</Type>
-              {item.checked && <Icon name="check" color={palette.accent} size={20} weight={2.4} />}
-            </Touch>
-          </Fragment>
-        ))}
-      </View>
-    </Menu>
+                {item.icon && <Icon name={item.icon} color={palette.muted} size={20} />}
+                <Type style={styles.label}>{item.label}</Type>
+                {item.checked && (
+                  <Icon name="check" color={palette.accent} size={20} weight={2.4} />
+                )}
+              </Touch>
+            </Fragment>
+          ))}
+        </View>
+      </Menu>
+    </PaperTheme>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { strings } from '../strings';
+import { PaperTheme } from '../theme/paper-theme';
 import { themed } from '../theme/theme';
 import { Button } from './button';
 import { Type } from './type';
@@ -43,18 +44,23 @@ export function Question({ heading, answers, onDismiss, children }: QuestionProp
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Type variant="title" role="heading" aria-level={2}>
-                {heading}
-              </Type>
-              {children}
-              <View style={styles.answers}>
-                <Button label={strings.actions.cancel} onPress={onDismiss} />
-                {answers}
-              </View>
-            </ScrollView>
-          </Dialog>
+          <PaperTheme>
+            <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <Type variant="title" role="heading" aria-level={2}>
+                  {heading}
+                </Type>
+                {children}
+                <View style={styles.answers}>
+                  <Button label={strings.actions.cancel} onPress={onDismiss} />
+                  {answers}
+                </View>
+              </ScrollView>
+            </Dialog>
+          </PaperTheme>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 import { Touch } from '../parts/touch';
 import { Type } from '../parts/type';
 import { strings } from '../strings';
+import { PaperTheme } from '../theme/paper-theme';
 import { COLUMN_WIDTH, TARGET, usePalette } from '../theme/theme';
 
 const UNDO_MS = 5000;
@@ -27,26 +28,28 @@ interface NoticeBarProps {
 export function NoticeBar({ text, place, onUndo, onTimeUp }: NoticeBarProps): ReactNode {
   const { ground, accentSoft } = usePalette();
   return (
-    <Snackbar
-      visible
-      duration={UNDO_MS}
-      onDismiss={onTimeUp}
-      wrapperStyle={[styles.snackbar, place]}
-      style={styles.bar}
-      contentStyle={styles.content}
-    >
-      <View style={styles.line}>
-        <Type variant="note" numberOfLines={3} style={[styles.text, { color: ground }]}>
-          {text}
-        </Type>
-        {onUndo && (
-          <Touch onPress={onUndo} style={styles.undo}>
-            <Type variant="label" style={{ color: accentSoft }}>
-              {strings.actions.undo}
-            </Type>
-          </Touch>
-        )}
-      </View>
-    </Snackbar>
+    <PaperTheme>
+      <Snackbar
+        visible
+        duration={UNDO_MS}
+        onDismiss={onTimeUp}
+        wrapperStyle={[styles.snackbar, place]}
+        style={styles.bar}
+        contentStyle={styles.content}
+      >
+        <View style={styles.line}>
+          <Type variant="note" numberOfLines={3} style={[styles.text, { color: ground }]}>
+            {text}
+          </Type>
+          {onUndo && (
+            <Touch onPress={onUndo} style={styles.undo}>
+              <Type variant="label" style={{ color: accentSoft }}>
+                {strings.actions.undo}
+              </Type>
+            </Touch>
+          )}
+        </View>
+      </Snackbar>
+    </PaperTheme>
   );
 }

@@ -1,8 +1,9 @@
-import type { MD3Theme } from 'react-native-paper';
+import { useMemo, type ReactNode } from 'react';
+import { ThemeProvider, useTheme, type MD3Theme } from 'react-native-paper';
 import { PALETTES, type Scheme } from '../../core/palette';
-import { TYPE } from './theme';
+import { TYPE, useScheme } from './theme';
 
-export function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
+function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
   const palette = PALETTES[scheme];
   // A shadow does not show in the dark, so what floats there is lighter.
   const raised = scheme === 'dark' ? palette.sunken : palette.raised;
@@ -51,4 +52,13 @@ export function paperTheme(base: MD3Theme, scheme: Scheme): MD3Theme {
       },
     },
   };
+}
+
+/** Goes around each of Paper's components, and not the app, so that a start loads no themes. */
+export function PaperTheme({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useScheme();
+  // Paper's default, taken this way because importing it by name would load all of Paper.
+  const base = useTheme();
+  const theme = useMemo(() => paperTheme(base, scheme), [base, scheme]);
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
