@@ -15,17 +15,18 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** Building a formatter costs as much as using one a hundred times. */
-const formatters = new Map<string, Intl.DateTimeFormat>();
+/** Intl is slow to set up and to use, and a list has the same few days over and over. */
+const formatterFor = memoized((tag: string) =>
+  memoized((style: DateStyle) => {
+    // In UTC, because a kept formatter would hold on to the zone that the phone has since left.
+    const options = { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' };
+    const formatter = new Intl.DateTimeFormat(tag, options);
+    return memoized((day: Day) => formatter.format(new Date(`${day}T12:00:00Z`)));
+  }),
+);
 
 export function formatDay(day: Day, style: DateStyle, tag: string): string {
-  const key = `${tag} ${style}`;
-  // In UTC, because a kept formatter would hold on to the zone that the phone has since left.
-  const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(tag, { ...DATE_STYLES[style], calendar: 'gregory', timeZone: 'UTC' });
-  formatters.set(key, formatter);
-  return formatter.format(new Date(`${day}T12:00:00Z`));
+  return formatterFor(tag)(style)(day);
 }
 
 const digitsIn = memoized((tag: string) => [0, 1, 2, 3, 4, 5, 6, 7, 8, 9].map(grammarFor(tag).n));

@@ -1,6 +1,7 @@
 import { plusDays } from '../calendar';
 import { dueLabel, formatDay, formatTime } from '../date-labels';
-import type { Chore, Day, Person } from '../model';
+import { memoized } from '../memoized';
+import type { Assignee, Chore, Day, Person } from '../model';
 import { inListOrder } from '../order';
 import { nameOf, peopleOf } from '../people';
 import { occurrences } from '../repeats';
@@ -21,11 +22,14 @@ type LabelOf = (day: Day, time: Chore['dueTime']) => string;
 /** "☐ Take out bins (S) – Tomorrow". What could be misread when pasted is fenced off. */
 function linesOf(rows: readonly Chore[], labelOf: LabelOf, context: ShareContext): string[] {
   const read = detailsReader(context);
+  const signsFor = memoized((assignee: Assignee) =>
+    signsOf(assignee, context.names).map(isolateIfRightToLeft).join('+'),
+  );
   return rows.map((row) => {
     const { title, dueTime } = row;
     const { assignee, dueDate } = shownAs(row, context.today);
     const box = sectionOf(row, context.today) === 'done' ? DONE_BOX : OPEN_BOX;
-    const signs = signsOf(assignee, context.names).map(isolateIfRightToLeft).join('+');
+    const signs = signsFor(assignee);
     const due = dueDate && DASH + isolateIfRightToLeft(labelOf(dueDate, dueTime));
     const lineWith = (words: string): string =>
       `${box} ${words}${signs && ` (${signs})`}${due ?? ''}`;
