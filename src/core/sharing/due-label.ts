@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { dateOf, plusDays } from '../calendar';
 import { formatDay } from '../date-labels';
+import { memoized } from '../memoized';
 import type { Day, Time } from '../model';
 import { fold, plainDigits } from '../text';
 import { allDateWords } from '../words/glance';
@@ -37,14 +38,10 @@ function plain(label: string): string {
 
 const shapeOf = (label: string): string => label.replace(/\d+/g, '0');
 
-const formsByRegions = new Map<string, Map<string, Form[]>>();
-
 /** The forms by their shape. They are learnt from the phone's own formatter, when first needed. */
-function formsOf(tags: readonly string[]): Map<string, Form[]> {
-  const known = formsByRegions.get(tags.join());
-  if (known) return known;
+const formsOf = memoized((joinedTags: string): Map<string, Form[]> => {
   const forms = new Map<string, Form[]>();
-  for (const tag of tags) {
+  for (const tag of joinedTags.split(',')) {
     for (let number = 1; number <= 12; number++) {
       const month = String(number).padStart(2, '0');
       const learn = (style: Form['style'], day: number): void => {
@@ -57,13 +54,12 @@ function formsOf(tags: readonly string[]): Map<string, Form[]> {
       for (let day = 20; day < 27; day++) learn('date', day);
     }
   }
-  formsByRegions.set(tags.join(), forms);
   return forms;
-}
+});
 
 /** The days that one of the regions writes as this very label. */
 function daysWritten(label: string, tags: readonly string[], today: Day): Day[] {
-  const forms = formsOf(tags).get(shapeOf(label));
+  const forms = formsOf(tags.join()).get(shapeOf(label));
   if (!forms) return [];
   const numbers: string[] = label.match(/\d+/g) ?? [];
   const small = numbers.filter((n) => n.length <= 2).map((n) => n.padStart(2, '0'));
