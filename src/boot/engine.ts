@@ -26,6 +26,7 @@ const PORTS: Ports = {
   widget,
   reminders,
   now: () => Date.now(),
+  // Wrapped, so that a start does not load expo-crypto.
   newId: () => randomUUID(),
   locale: readLocale,
 };
